@@ -1,0 +1,36 @@
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+import { Field, type FieldProps } from './Field';
+
+interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldProps, 'value'> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A `Field` bound to react-hook-form. The schema's messages must already be translated. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  error,
+  ...fieldProps
+}: FormFieldProps<Values, Output>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field
+      {...fieldProps}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message ?? error}
+    />
+  );
+}

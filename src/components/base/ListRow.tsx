@@ -1,0 +1,99 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { createStyles, MIN_TARGET_SIZE } from '@/styles';
+
+import { Card } from './Card';
+import { CountBadge } from './CountBadge';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** A picture in place of `icon`. The title is then set in the heading font. */
+  leading?: ReactNode;
+  value?: string;
+  badgeCount?: number;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDestructive?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  badgeCount = 0,
+  trailing,
+  onPress,
+  isDestructive = false,
+}: ListRowProps) {
+  const styles = useStyles();
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={isDestructive ? 'error' : 'primary'} /> : leading}
+      <View style={styles.texts}>
+        <Text variant={leading ? 'button' : 'body'} color={isDestructive ? 'error' : undefined}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      {value ? (
+        <Text variant="caption" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      <CountBadge count={badgeCount} />
+      {trailing ?? (onPress && <Icon name="chevron-right" color="muted" />)}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Pressable
+      role="button"
+      accessibilityLabel={[title, subtitle, value, badgeCount].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+/** A card of rows with a divider between each pair. */
+export function ListGroup({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card padding="none">
+      {rows.map((row, index) => (
+        <Fragment key={row.key}>
+          {index > 0 && <View style={styles.divider} />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+    minHeight: MIN_TARGET_SIZE + spacing.xs,
+    paddingVertical: 10,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.ms,
+  },
+  pressed: { backgroundColor: colors.inset },
+  texts: { flex: 1 },
+  value: { maxWidth: '40%' },
+  divider: { height: 1, marginHorizontal: spacing.md, backgroundColor: colors.border },
+}));

@@ -1,0 +1,66 @@
+import { Image } from 'expo-image';
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useServices } from '@/services';
+import { createStyles } from '@/styles';
+
+import { Icon } from './Icon';
+
+interface RemotePhotoProps {
+  photoKey?: string | null;
+  /** A local file or a full URL. Takes precedence over `photoKey`. */
+  uri?: string | null;
+  isThumbnail?: boolean;
+  /** Omit it when text beside the photo says the same. */
+  accessibilityLabel?: string;
+  /** Shown when there is no photo or it fails to load. */
+  fallback?: ReactNode;
+  onLoadEnd?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function RemotePhoto({
+  photoKey,
+  uri,
+  isThumbnail = false,
+  accessibilityLabel,
+  fallback = <Icon name="image-off-outline" size={28} color="muted" />,
+  onLoadEnd,
+  style,
+}: RemotePhotoProps) {
+  const { config } = useServices();
+  const styles = useStyles();
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const variantPath = isThumbnail ? '/thumbnail' : '';
+  const sourceUri = uri ?? (photoKey && `${config.apiUrl}/media/${photoKey}${variantPath}`);
+
+  return (
+    <View style={[styles.frame, style]}>
+      {sourceUri && sourceUri !== failedUri ? (
+        <Image
+          source={sourceUri}
+          recyclingKey={sourceUri}
+          contentFit="cover"
+          transition={150}
+          accessible={accessibilityLabel !== undefined}
+          accessibilityLabel={accessibilityLabel ?? ''}
+          onError={() => setFailedUri(sourceUri)}
+          onLoadEnd={onLoadEnd}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        fallback
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.inset,
+  },
+}));

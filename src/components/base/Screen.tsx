@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, useTheme } from '@/styles';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends Partial<ScreenHeaderProps> {
+  /** A tab has a large title and no back button, and the tab bar covers the bottom inset. */
+  isTab?: boolean;
+  /** Stays visible below the content, and above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself, such as a FlashList. */
+  isScrollable?: boolean;
+  hasPadding?: boolean;
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  isTab = false,
+  leading = isTab ? 'none' : 'back',
+  onLeadingPress,
+  headerRight,
+  footer,
+  isScrollable = true,
+  hasPadding = true,
+  onRefresh,
+  isRefreshing = false,
+  children,
+}: ScreenProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <View
+        style={[styles.fill, { marginTop: insets.top, marginBottom: isTab ? 0 : insets.bottom }]}
+      >
+        {title !== undefined && (
+          <ScreenHeader
+            title={title}
+            leading={leading}
+            onLeadingPress={onLeadingPress}
+            headerRight={headerRight}
+          />
+        )}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.scrollContent, hasPadding && styles.padded]}
+            refreshControl={
+              onRefresh && (
+                <RefreshControl
+                  refreshing={isRefreshing}
+                  onRefresh={onRefresh}
+                  tintColor={colors.primary}
+                />
+              )
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, hasPadding && styles.padded]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  scrollContent: { flexGrow: 1, paddingBottom: spacing.md },
+  padded: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.ms,
+  },
+}));

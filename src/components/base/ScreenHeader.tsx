@@ -1,0 +1,55 @@
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles } from '@/styles';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  leading: 'back' | 'close' | 'none';
+  /** Defaults to going back in the navigation stack. */
+  onLeadingPress?: () => void;
+  headerRight?: ReactNode;
+}
+
+export function ScreenHeader({ title, leading, onLeadingPress, headerRight }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = use(NavigationContext);
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      {leading !== 'none' && (
+        <IconButton
+          icon={leading === 'back' ? 'arrow-left' : 'close'}
+          accessibilityLabel={t(leading)}
+          onPress={onLeadingPress ?? (() => navigation?.goBack())}
+        />
+      )}
+      <Text
+        role="heading"
+        variant={leading === 'none' ? 'title' : 'section'}
+        numberOfLines={2}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {headerRight}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.ms,
+    minHeight: 60,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  title: { flex: 1 },
+}));

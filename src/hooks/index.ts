@@ -1,0 +1,10 @@
+export { type MenuAction, useActionMenu } from './useActionMenu';
+export { type CursorListQuery, type CursorPage, useCursorListQuery } from './useCursorListQuery';
+export { useErrorMessage } from './useErrorMessage';
+export { useConfirm, useFeedback } from './useFeedback';
+export { useFormat, useLanguage } from './useFormat';
+export { useIsOnline } from './useIsOnline';
+export { useNow } from './useNow';
+export { usePullToRefresh } from './usePullToRefresh';
+export { useApiClient, useSession } from './useSession';
+export { useSettings } from './useSettings';

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinitions';
+
+export type CommunityParamList = Record<never, never>;
+
+export const communityRoutes: RouteDefinitions<CommunityParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinitions';
+
+export type FieldParamList = Record<never, never>;
+
+export const fieldRoutes: RouteDefinitions<FieldParamList> = {};

@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinitions';
+
+export type GameParamList = Record<never, never>;
+
+export const gameRoutes: RouteDefinitions<GameParamList> = {};

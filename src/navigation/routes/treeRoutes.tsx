@@ -1,0 +1,5 @@
+import type { RouteDefinitions } from '../routeDefinitions';
+
+export type TreeParamList = Record<never, never>;
+
+export const treeRoutes: RouteDefinitions<TreeParamList> = {};
