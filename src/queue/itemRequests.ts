@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import type { ApiClient } from '@/api/client';
+import type { MediaFiles } from '@/services/mediaFiles';
+
+import type { QueueItem } from './queueItem';
+
+/** Allows a 1 MB file on a 100 kbit/s connection. */
+export const MEDIA_UPLOAD_TIMEOUT_MS = 120_000;
+
+// The local file is deleted on the strength of these replies, so their shape is checked.
+const mediaKeySchema = z.union([
+  z.object({ photoKey: z.string() }).transform(({ photoKey }) => photoKey),
+  z.object({ audioKey: z.string() }).transform(({ audioKey }) => audioKey),
+]);
+const storedRecordSchema = z.object({
+  id: z.string(),
+  award: z.object({ outcome: z.string() }).nullish(),
+});
+
+export type StoredRecord = z.infer<typeof storedRecordSchema>;
+
+export class MediaFileMissingError extends Error {}
+
+/** Sends the item's file and returns its media key. */
+export async function uploadMedia(
+  client: ApiClient,
+  mediaFiles: MediaFiles,
+  item: QueueItem,
+): Promise<string> {
+  const uri = mediaFiles.resolveUri(item.mediaPath);
+  if (!(await mediaFiles.hasFile(uri))) {
+    throw new MediaFileMissingError(`No file at mediaPath ${item.mediaPath}`);
+  }
+  const mediaType = item.kind === 'story' ? 'audio/mp4' : 'image/jpeg';
+  const form = new FormData();
+  await mediaFiles.appendToForm(form, 'file', uri, mediaType);
+  const response = await client.post('/media', form, { timeout: MEDIA_UPLOAD_TIMEOUT_MS });
+  return mediaKeySchema.parse(response.data);
+}
+
+function buildRecordRequest(item: QueueItem, mediaKey: string) {
+  switch (item.kind) {
+    case 'scan':
+      return { path: '/trees', body: { ...item.payload, photoKey: mediaKey } };
+    case 'report':
+      return { path: '/reports', body: { ...item.payload, photoKey: mediaKey } };
+    case 'plant':
+      return { path: '/plantings', body: { ...item.payload, photoKey: mediaKey } };
+    case 'story':
+      return { path: '/stories', body: { treeId: item.payload.treeId, audioKey: mediaKey } };
+  }
+}
+
+/** Stores the item's record under the item's ID, which makes a repeat idempotent. */
+export async function putRecord(
+  client: ApiClient,
+  item: QueueItem,
+  mediaKey: string,
+): Promise<StoredRecord> {
+  const { path, body } = buildRecordRequest(item, mediaKey);
+  const response = await client.put(`${path}/${item.id}`, body);
+  return storedRecordSchema.parse(response.data);
+}
