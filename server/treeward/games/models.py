@@ -82,17 +82,3 @@ class DailyPayout(Base):
 
     day: Mapped[date] = mapped_column(primary_key=True)
     paid_at: Mapped[datetime] = mapped_column(default=get_current_time)
-
-
-class DailyReward(Base):
-    __tablename__ = "daily_rewards"
-
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
-    day: Mapped[date] = mapped_column(primary_key=True)
-    # The position on the day's leaderboard, which also lists players without a pass.
-    position: Mapped[int]
-    score: Mapped[int]
-    amount: Mapped[int]
-    is_seen: Mapped[bool] = mapped_column(default=False)

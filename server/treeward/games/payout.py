@@ -1,21 +1,30 @@
 """The flight game's daily top-five reward."""
 
+from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from treeward.games.days import get_last_closed_day, lock_day
 from treeward.games.grade import Game
 from treeward.games.leaderboards import build_standings
-from treeward.games.models import DailyPayout, DailyReward, GameRun
+from treeward.games.models import DailyPayout, GameRun
 from treeward.rewards.models import Activity
 from treeward.rewards.service import grant_award
 from treeward.school.models import EcoSchoolPass
 
 DAILY_REWARD_AMOUNT = 100
 MAX_WINNER_COUNT = 5
+
+
+@dataclass(frozen=True)
+class DailyReward:
+    user_id: UUID
+    position: int
+    """The position on the leaderboard, which also lists players without a pass."""
+    amount: int
 
 
 def list_unpaid_days(session: Session) -> list[date]:
@@ -43,34 +52,18 @@ def pay_day(session: Session, day: date) -> list[DailyReward] | None:
 
     standings = build_standings(Game.FLIGHT, day)
     winners = session.execute(
-        select(standings.c.user_id, standings.c.position, standings.c.score)
+        select(standings.c.user_id, standings.c.position)
         .join(EcoSchoolPass, EcoSchoolPass.user_id == standings.c.user_id)
         .where(EcoSchoolPass.day == day, EcoSchoolPass.passed, standings.c.score > 0)
         .order_by(standings.c.position)
         .limit(MAX_WINNER_COUNT)
     ).all()
     rewards = [
-        DailyReward(
-            day=day,
-            user_id=user_id,
-            position=position,
-            score=score,
-            amount=DAILY_REWARD_AMOUNT // len(winners),
-        )
-        for user_id, position, score in winners
+        DailyReward(user_id, position, amount=DAILY_REWARD_AMOUNT // len(winners))
+        for user_id, position in winners
     ]
     # Each award locks its user's row; a fixed order prevents a deadlock between two days.
     for reward in sorted(rewards, key=lambda reward: reward.user_id):
         activity = Activity.DAILY_TOP_FIVE
         grant_award(session, reward.user_id, activity, day.isoformat(), unit_count=reward.amount)
-    session.add_all(rewards)
     return rewards
-
-
-def list_unseen_rewards(session: Session, user_id: UUID) -> list[DailyReward]:
-    query = select(DailyReward).filter_by(user_id=user_id, is_seen=False).order_by(DailyReward.day)
-    return list(session.scalars(query))
-
-
-def mark_reward_seen(session: Session, user_id: UUID, day: date) -> None:
-    session.execute(update(DailyReward).filter_by(user_id=user_id, day=day).values(is_seen=True))

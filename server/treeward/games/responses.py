@@ -11,14 +11,13 @@ from treeward.clock import get_current_day, get_day_start
 from treeward.games.challenges import list_own_challenges
 from treeward.games.leaderboards import build_standings, get_best_scores
 from treeward.games.models import GameRun
-from treeward.games.payout import DAILY_REWARD_AMOUNT, list_unseen_rewards
+from treeward.games.payout import DAILY_REWARD_AMOUNT
 from treeward.games.quiz.schemas import WasteSetup
 from treeward.games.quiz.waste_kinds import WASTE_KINDS, WASTE_KINDS_BY_ID
 from treeward.games.runs import get_rewarded_activity, get_setup
 from treeward.games.schemas import (
     AtlasProgress,
     DailyPosition,
-    DailyRewardNotice,
     GamesSummary,
     GameStatus,
     RunResult,
@@ -72,10 +71,6 @@ def build_summary(session: Session, user_id: UUID) -> GamesSummary:
         atlas=build_atlas_progress(session, user_id),
         daily_reward_amount=DAILY_REWARD_AMOUNT,
         challenges=list_own_challenges(session, user_id),
-        unseen_rewards=[
-            DailyRewardNotice.model_validate(reward)
-            for reward in list_unseen_rewards(session, user_id)
-        ],
     )
 
 

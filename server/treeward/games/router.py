@@ -1,4 +1,3 @@
-from datetime import date
 from http import HTTPStatus
 from uuid import UUID
 
@@ -11,7 +10,6 @@ from treeward.games import guest_router
 from treeward.games.challenges import create_challenge, get_open_challenge_or_raise
 from treeward.games.grade import Game
 from treeward.games.leaderboards import get_daily_leaderboard
-from treeward.games.payout import mark_reward_seen
 from treeward.games.responses import build_run_result, build_started_run, build_summary
 from treeward.games.runs import create_challenge_run, create_run, submit_run
 from treeward.games.schemas import (
@@ -66,8 +64,3 @@ def submit_run_result(
 @router.put("/games/runs/{run_id}/challenge")
 def put_challenge(run_id: UUID, user: CurrentUser, session: DatabaseSession) -> PublicChallenge:
     return PublicChallenge.model_validate(create_challenge(session, user, run_id))
-
-
-@router.put("/games/daily-rewards/{day}/seen", status_code=HTTPStatus.NO_CONTENT)
-def mark_daily_reward_seen(day: date, user: CurrentUser, session: DatabaseSession) -> None:
-    mark_reward_seen(session, user.id, day)

@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -26,7 +26,7 @@ class StartedRun(ApiModel):
     earnable_eit: int | None = Field(
         default=None, description="The rest of today's base EIT; null if the run earns none."
     )
-    locked_waste_kind_ids: list[int] = []
+    locked_waste_kind_ids: list[int] = Field(default=[])
     best_score: int | None = Field(default=None, description="The player's best today.")
 
 
@@ -78,13 +78,6 @@ class GameStatus(ApiModel):
     best_score: int | None
 
 
-class DailyRewardNotice(ApiModel):
-    day: date
-    position: int
-    score: int
-    amount: int
-
-
 class GamesSummary(ApiModel):
     resets_at: datetime
     games: list[GameStatus]
@@ -92,4 +85,3 @@ class GamesSummary(ApiModel):
     atlas: AtlasProgress
     daily_reward_amount: int
     challenges: list[OwnChallenge] = Field(description="The caller's newest unexpired ones.")
-    unseen_rewards: list[DailyRewardNotice]
