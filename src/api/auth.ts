@@ -1,10 +1,13 @@
 import type { ApiClient } from './client';
-import type { paths } from './schema';
+import type { Schemas } from './types';
 
-type Verification = paths['/auth/verify']['post']['responses'][200]['content']['application/json'];
-
-export async function requestSignInCode(client: ApiClient, email: string): Promise<void> {
-  await client.post('/auth/code', { email });
+/** `language` is the language of the e-mail. */
+export async function requestSignInCode(
+  client: ApiClient,
+  email: string,
+  language: string,
+): Promise<void> {
+  await client.post('/auth/code', { email }, { headers: { 'Accept-Language': language } });
 }
 
 /** Resolves with the session token. */
@@ -13,7 +16,7 @@ export async function verifySignInCode(
   email: string,
   code: string,
 ): Promise<string> {
-  return (await client.post<Verification>('/auth/verify', { email, code })).data.token;
+  return (await client.post<Schemas['SessionToken']>('/auth/verify', { email, code })).data.token;
 }
 
 export async function revokeSession(client: ApiClient): Promise<void> {

@@ -8,6 +8,13 @@ import type { FieldParamList } from './routes/fieldRoutes';
 import type { GameParamList } from './routes/gameRoutes';
 import type { TreeParamList } from './routes/treeRoutes';
 
+export type SignInParamList = { Email: undefined; Code: { email: string } };
+
+export type SignInScreenProps<Name extends keyof SignInParamList> = NativeStackScreenProps<
+  SignInParamList,
+  Name
+>;
+
 export type CommunitySegment = 'treeOfTheDay' | 'posts' | 'leaderboards' | 'rainforest';
 
 export type TabParamList = {

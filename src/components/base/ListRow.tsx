@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { createStyles, MIN_TARGET_SIZE } from '@/styles';
+import { createStyles, MIN_TARGET_SIZE, useTheme } from '@/styles';
 
 import { Card } from './Card';
 import { CountBadge } from './CountBadge';
@@ -20,6 +20,7 @@ interface ListRowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   isDestructive?: boolean;
+  isLoading?: boolean;
 }
 
 export function ListRow({
@@ -32,7 +33,9 @@ export function ListRow({
   trailing,
   onPress,
   isDestructive = false,
+  isLoading = false,
 }: ListRowProps) {
+  const { colors } = useTheme();
   const styles = useStyles();
   const content = (
     <>
@@ -49,7 +52,11 @@ export function ListRow({
         </Text>
       ) : null}
       <CountBadge count={badgeCount} />
-      {trailing ?? (onPress && <Icon name="chevron-right" color="muted" />)}
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors.primary} />
+      ) : (
+        (trailing ?? (onPress && <Icon name="chevron-right" color="muted" />))
+      )}
     </>
   );
 
@@ -58,6 +65,8 @@ export function ListRow({
     <Pressable
       role="button"
       accessibilityLabel={[title, subtitle, value, badgeCount].filter(Boolean).join(', ')}
+      aria-busy={isLoading}
+      disabled={isLoading}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

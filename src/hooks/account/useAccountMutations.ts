@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { deleteAccount, fetchAccountExport } from '@/api/account';
+import { getQueryCacheKey } from '@/api/queryClient';
+import { useApiClient, useFeedback, useSession } from '@/hooks';
+import { useDeleteLocalAccountData } from '@/hooks/queue';
+import { useServices } from '@/services';
+
+export function useSignOutMutation() {
+  const { signOut } = useSession();
+  const navigation = useNavigation();
+  const { showError } = useFeedback();
+  return useMutation({
+    mutationFn: () => {
+      navigation.reset({ routes: [{ name: 'Tabs' }] });
+      return signOut();
+    },
+    onError: showError,
+  });
+}
+
+export function useExportDataMutation() {
+  const client = useApiClient();
+  const { fileExporter } = useServices();
+  const { showError } = useFeedback();
+  return useMutation({
+    mutationFn: async () => {
+      const text = JSON.stringify(await fetchAccountExport(client), null, 2);
+      await fileExporter.exportFile({
+        name: 'treeward-data.json',
+        mimeType: 'application/json',
+        text,
+      });
+    },
+    onError: showError,
+  });
+}
+
+export function useDeleteAccountMutation() {
+  const { t } = useTranslation('settings');
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  const { user } = useSession();
+  const { crashReporter, storage } = useServices();
+  const { showError, showSuccess } = useFeedback();
+  const deleteLocalAccountData = useDeleteLocalAccountData();
+  const signOut = useSignOutMutation();
+  return useMutation({
+    mutationFn: () => deleteAccount(client),
+    onError: showError,
+    onSuccess: async () => {
+      // Emptied first, so that a throttled write of the persister cannot store the data again.
+      queryClient.getQueryCache().clear();
+      await Promise.all([
+        deleteLocalAccountData(),
+        storage.removeItem(getQueryCacheKey(user.id)),
+      ]).catch(crashReporter.reportError);
+      signOut.mutate();
+      showSuccess(t('deleteAccount.done'));
+    },
+  });
+}
