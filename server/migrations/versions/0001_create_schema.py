@@ -131,6 +131,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_codes_email"), "sign_in_codes", ["email"], unique=False)
     op.create_table(
+        "tombstones",
+        sa.Column(
+            "item_type",
+            sa.Enum(
+                "tree",
+                "report",
+                "planting",
+                "post",
+                "story",
+                name="itemtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("item_type", "item_id", name=op.f("pk_tombstones")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -227,6 +246,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("user_id <> blocked_user_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_user_id"],
+            ["users.id"],
+            name=op.f("fk_blocks_blocked_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_blocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "blocked_user_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_user_id"), "blocks", ["blocked_user_id"], unique=False)
     op.create_table(
         "challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -337,6 +374,58 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "flags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "item_type",
+            sa.Enum(
+                "tree",
+                "report",
+                "planting",
+                "post",
+                "story",
+                name="itemtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "wrongSpecies",
+                "notThere",
+                "offensive",
+                "privacy",
+                "spam",
+                "other",
+                name="flagreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_reviewed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_flags_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_flags")),
+        sa.UniqueConstraint(
+            "item_type", "item_id", "user_id", name=op.f("uq_flags_item_type_item_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_flags_created_at_id"),
+        "flags",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_reviewed"),
+    )
+    op.create_index(op.f("ix_flags_user_id"), "flags", ["user_id"], unique=False)
+    op.create_table(
         "friend_removals",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("removed_user_id", sa.Uuid(), nullable=False),
@@ -404,6 +493,60 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_attached"),
     )
     op.create_table(
+        "moderation_decisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "item_type",
+            sa.Enum(
+                "tree",
+                "report",
+                "planting",
+                "post",
+                "story",
+                name="itemtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "keep",
+                "remove",
+                "verify",
+                "reject",
+                "resolve",
+                name="decisionaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("moderator_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_decisions_moderator_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_decisions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_decisions_created_at_id"),
+        "moderation_decisions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_moderation_decisions_moderator_id"),
+        "moderation_decisions",
+        ["moderator_id"],
+        unique=False,
+    )
+    op.create_table(
         "game_runs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=True),
@@ -469,6 +612,157 @@ def upgrade() -> None:
         postgresql_where=sa.text("finished_at IS NULL"),
     )
     op.create_index(op.f("ix_game_runs_user_id_day"), "game_runs", ["user_id", "day"], unique=False)
+    op.create_geospatial_table(
+        "plantings",
+        sa.Column("species_name", sa.Text(), nullable=False),
+        sa.Column("species_taxon_id", sa.Text(), nullable=True),
+        sa.Column("planted_on", sa.Date(), nullable=False),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column(
+            "location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+                nullable=False,
+            ),
+            sa.Computed("(st_setsrid(st_makepoint(lng, lat), 4326))::geography", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_plantings_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_key"], ["media.key"], name=op.f("fk_plantings_photo_key"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plantings")),
+        sa.UniqueConstraint("photo_key", name=op.f("uq_plantings_photo_key")),
+    )
+    op.create_geospatial_index(
+        "idx_plantings_location",
+        "plantings",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={},
+    )
+    op.create_index(
+        op.f("ix_plantings_created_by_created_at_id"),
+        "plantings",
+        ["created_by", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "posts",
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "char_length(text) BETWEEN 1 AND 300", name=op.f("ck_posts_text_length")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_posts_created_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_key"], ["media.key"], name=op.f("fk_posts_photo_key"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("photo_key", name=op.f("uq_posts_photo_key")),
+    )
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_created_by_created_at_id"),
+        "posts",
+        ["created_by", "created_at", "id"],
+        unique=False,
+    )
+    op.create_geospatial_table(
+        "reports",
+        sa.Column(
+            "type",
+            sa.Enum(
+                "dumping", "hazard", "ragweed", name="reporttype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "verified",
+                "resolved",
+                "rejected",
+                name="reportstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column(
+            "location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+                nullable=False,
+            ),
+            sa.Computed("(st_setsrid(st_makepoint(lng, lat), 4326))::geography", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("photo_key", sa.Text(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'resolved') = (resolved_at IS NOT NULL)", name=op.f("ck_reports_resolved_at")
+        ),
+        sa.CheckConstraint("char_length(note) <= 500", name=op.f("ck_reports_note_length")),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_reports_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_key"], ["media.key"], name=op.f("fk_reports_photo_key"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("photo_key", name=op.f("uq_reports_photo_key")),
+    )
+    op.create_geospatial_index(
+        "idx_reports_location",
+        "reports",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={},
+    )
+    op.create_index(op.f("ix_reports_created_by"), "reports", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_reports_status_created_at_id"),
+        "reports",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
     op.create_geospatial_table(
         "trees",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -566,6 +860,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("species_state = 'pending'"),
     )
     op.create_index(
+        op.f("ix_trees_created_at_id"),
+        "trees",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("photo_key IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_trees_created_by_created_at_id"),
         "trees",
         ["created_by", "created_at", "id"],
@@ -600,6 +901,42 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("source_id IS NOT NULL"),
     )
+    op.create_index(
+        op.f("ix_trees_species_name"),
+        "trees",
+        ["species_name"],
+        unique=False,
+        postgresql_where=sa.text(
+            "species_taxon_id IS NULL AND species_name IS NOT NULL AND status = 'active'"
+        ),
+    )
+    op.create_table(
+        "cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("tree_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("species_taxon_id", sa.Text(), nullable=True),
+        sa.Column("species_name", sa.Text(), nullable=False),
+        sa.Column(
+            "rarity",
+            sa.Enum("common", "uncommon", "rare", name="rarity", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("crafted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_cards_owner_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["tree_id"], ["trees.id"], name=op.f("fk_cards_tree_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
+        sa.UniqueConstraint("tree_id", "owner_id", name=op.f("uq_cards_tree_id_owner_id")),
+    )
+    op.create_index(
+        op.f("ix_cards_owner_id_crafted_at_id"),
+        "cards",
+        ["owner_id", "crafted_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "sightings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -614,12 +951,66 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sightings_tree_id"), "sightings", ["tree_id"], unique=False)
     op.create_index(op.f("ix_sightings_user_id"), "sightings", ["user_id"], unique=False)
+    op.create_table(
+        "stories",
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("tree_id", sa.Uuid(), nullable=False),
+        sa.Column("audio_key", sa.Text(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("duration_sec BETWEEN 1 AND 60", name=op.f("ck_stories_duration_range")),
+        sa.ForeignKeyConstraint(
+            ["audio_key"], ["media.key"], name=op.f("fk_stories_audio_key"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_stories_created_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["tree_id"], ["trees.id"], name=op.f("fk_stories_tree_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stories")),
+        sa.UniqueConstraint("audio_key", name=op.f("uq_stories_audio_key")),
+    )
+    op.create_index(op.f("ix_stories_created_by"), "stories", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_stories_tree_id_created_at_id"),
+        "stories",
+        ["tree_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "votes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("tree_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["tree_id"], ["trees.id"], name=op.f("fk_votes_tree_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_votes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "day", name=op.f("pk_votes")),
+    )
+    op.create_index(op.f("ix_votes_day_tree_id"), "votes", ["day", "tree_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_votes_day_tree_id"), table_name="votes")
+    op.drop_table("votes")
+    op.drop_index(op.f("ix_stories_tree_id_created_at_id"), table_name="stories")
+    op.drop_index(op.f("ix_stories_created_by"), table_name="stories")
+    op.drop_table("stories")
     op.drop_index(op.f("ix_sightings_user_id"), table_name="sightings")
     op.drop_index(op.f("ix_sightings_tree_id"), table_name="sightings")
     op.drop_table("sightings")
+    op.drop_index(op.f("ix_cards_owner_id_crafted_at_id"), table_name="cards")
+    op.drop_table("cards")
+    op.drop_index(
+        op.f("ix_trees_species_name"),
+        table_name="trees",
+        postgresql_where=sa.text(
+            "species_taxon_id IS NULL AND species_name IS NOT NULL AND status = 'active'"
+        ),
+    )
     op.drop_index(
         op.f("ix_trees_source_name_source_id"),
         table_name="trees",
@@ -646,6 +1037,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("created_by IS NOT NULL"),
     )
     op.drop_index(
+        op.f("ix_trees_created_at_id"),
+        table_name="trees",
+        postgresql_where=sa.text("photo_key IS NOT NULL"),
+    )
+    op.drop_index(
         op.f("ix_trees_created_at"),
         table_name="trees",
         postgresql_where=sa.text("species_state = 'pending'"),
@@ -654,6 +1050,26 @@ def downgrade() -> None:
         "idx_trees_location", table_name="trees", postgresql_using="gist", column_name="location"
     )
     op.drop_geospatial_table("trees")
+    op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_created_by"), table_name="reports")
+    op.drop_geospatial_index(
+        "idx_reports_location",
+        table_name="reports",
+        postgresql_using="gist",
+        column_name="location",
+    )
+    op.drop_geospatial_table("reports")
+    op.drop_index(op.f("ix_posts_created_by_created_at_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
+    op.drop_table("posts")
+    op.drop_index(op.f("ix_plantings_created_by_created_at_id"), table_name="plantings")
+    op.drop_geospatial_index(
+        "idx_plantings_location",
+        table_name="plantings",
+        postgresql_using="gist",
+        column_name="location",
+    )
+    op.drop_geospatial_table("plantings")
     op.drop_index(op.f("ix_game_runs_user_id_day"), table_name="game_runs")
     op.drop_index(
         "ix_game_runs_unfinished",
@@ -665,6 +1081,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_game_runs_challenge_id"), table_name="game_runs")
     op.drop_table("game_runs")
+    op.drop_index(op.f("ix_moderation_decisions_moderator_id"), table_name="moderation_decisions")
+    op.drop_index(op.f("ix_moderation_decisions_created_at_id"), table_name="moderation_decisions")
+    op.drop_table("moderation_decisions")
     op.drop_index(
         "ix_media_unattached_content",
         table_name="media",
@@ -676,11 +1095,20 @@ def downgrade() -> None:
     op.drop_table("friendships")
     op.drop_index(op.f("ix_friend_removals_removed_user_id"), table_name="friend_removals")
     op.drop_table("friend_removals")
+    op.drop_index(op.f("ix_flags_user_id"), table_name="flags")
+    op.drop_index(
+        op.f("ix_flags_created_at_id"),
+        table_name="flags",
+        postgresql_where=sa.text("NOT is_reviewed"),
+    )
+    op.drop_table("flags")
     op.drop_index(op.f("ix_eit_ledger_user_id_created_at_id"), table_name="eit_ledger")
     op.drop_table("eit_ledger")
     op.drop_table("eco_school_passes")
     op.drop_index(op.f("ix_challenges_challenger_id_expires_at"), table_name="challenges")
     op.drop_table("challenges")
+    op.drop_index(op.f("ix_blocks_blocked_user_id"), table_name="blocks")
+    op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("atlas_entries")
@@ -711,6 +1139,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("display_name IS NOT NULL"),
     )
     op.drop_table("users")
+    op.drop_table("tombstones")
     op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_table("rewarded_photos")
