@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/base/OverlayHost';
 import { createOverlayStore, OverlayContext } from '@/feedback/overlayStore';
+import { LiveEventsProvider } from '@/hooks/live/LiveEventsProvider';
 import { UploadQueueProvider } from '@/hooks/queue';
 import { useQueryManagers } from '@/hooks/useQueryManagers';
 import { createI18n } from '@/i18n/createI18n';
@@ -50,5 +51,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
 
 function SignedInProviders({ children }: { children: ReactNode }) {
   if (!use(SessionContext)) return children;
-  return <UploadQueueProvider>{children}</UploadQueueProvider>;
+  return (
+    <LiveEventsProvider>
+      <UploadQueueProvider>{children}</UploadQueueProvider>
+    </LiveEventsProvider>
+  );
 }

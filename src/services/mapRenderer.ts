@@ -1,13 +1,13 @@
 import type { ComponentType, Ref } from 'react';
 
+import type { PinImageName } from '@/components/art';
 import type { Coordinate } from '@/geo/coordinate';
 import type { MapCamera, MapViewport } from '@/geo/viewport';
 
 export interface MapMarker {
   id: string;
   coordinate: Coordinate;
-  /** Name of the pin bitmap. */
-  imageName: string;
+  imageName: PinImageName;
   accessibilityLabel: string;
 }
 
@@ -15,6 +15,8 @@ export interface MapCluster {
   id: string;
   coordinate: Coordinate;
   pinCount: number;
+  /** `pinCount`, abbreviated to fit the circle. */
+  countLabel: string;
   accessibilityLabel: string;
 }
 
