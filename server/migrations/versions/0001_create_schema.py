@@ -493,6 +493,15 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT is_attached"),
     )
     op.create_table(
+        "mission_badges",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_mission_badges_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "month", name=op.f("pk_mission_badges")),
+    )
+    op.create_table(
         "moderation_decisions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -1084,6 +1093,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_moderation_decisions_moderator_id"), table_name="moderation_decisions")
     op.drop_index(op.f("ix_moderation_decisions_created_at_id"), table_name="moderation_decisions")
     op.drop_table("moderation_decisions")
+    op.drop_table("mission_badges")
     op.drop_index(
         "ix_media_unattached_content",
         table_name="media",
