@@ -17,6 +17,7 @@ SCHEDULES = {
     "treeward.trees.tasks.requeue_overdue_recognitions": timedelta(minutes=1),
     "treeward.friends.tasks.refresh_boost_slots": crontab(minute="1"),
     "treeward.progress.tasks.grant_rainforest_trees": crontab(minute="2"),
+    "treeward.progress.tasks.store_mission_badges": crontab(minute="*/15"),
     # The run at 00:05 pays the previous day; the others catch up after downtime.
     "treeward.games.tasks.pay_unpaid_days": crontab(minute="5"),
     "treeward.games.tasks.clean_up_runs": crontab(hour="3", minute="45"),

@@ -1,0 +1,1 @@
+"""Starting states of the acceptance checks."""

@@ -1,0 +1,1 @@
+"""The sample town of the development database."""

@@ -1,0 +1,78 @@
+"""Everything that the server stores about one user."""
+
+from typing import Any
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import inspect, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from treeward.atlas.models import AtlasEntry
+from treeward.auth.models import AuthSession
+from treeward.cards.models import Card
+from treeward.clock import get_current_time
+from treeward.config import get_settings
+from treeward.friends.models import FriendRemoval, Friendship
+from treeward.games.models import Challenge, GameRun
+from treeward.media.models import Media
+from treeward.moderation.models import Block, Decision, Flag
+from treeward.plantings.models import Planting
+from treeward.posts.models import Post
+from treeward.progress.models import MissionBadge
+from treeward.reports.models import Report
+from treeward.rewards.models import LedgerEntry
+from treeward.school.models import EcoSchoolPass
+from treeward.stories.models import Story
+from treeward.trees.models import Sighting, Tree
+from treeward.users.models import User
+from treeward.votes.models import Vote
+
+# Each section holds the rows whose column equals the user's ID.
+EXPORT_SECTIONS: dict[str, InstrumentedAttribute[Any]] = {
+    "sessions": AuthSession.user_id,
+    "media": Media.owner_id,
+    "trees": Tree.created_by,
+    "guardedTrees": Tree.guardian_id,
+    "sightings": Sighting.user_id,
+    "reports": Report.created_by,
+    "plantings": Planting.created_by,
+    "stories": Story.created_by,
+    "posts": Post.created_by,
+    "cards": Card.owner_id,
+    "votes": Vote.user_id,
+    "flags": Flag.user_id,
+    "blocks": Block.user_id,
+    "moderationDecisions": Decision.moderator_id,
+    "friends": Friendship.user_id,
+    "removedFriends": FriendRemoval.user_id,
+    "ledger": LedgerEntry.user_id,
+    "missionBadges": MissionBadge.user_id,
+    "gameRuns": GameRun.user_id,
+    "challenges": Challenge.challenger_id,
+    "ecoSchoolPasses": EcoSchoolPass.user_id,
+    "atlasEntries": AtlasEntry.user_id,
+}
+# `location` repeats lat and lng, and `quiz_setup` holds the solutions of a run in progress.
+OMITTED_COLUMN_NAMES = {"location", "quiz_setup"}
+
+
+def export_rows(
+    session: Session, user_column: InstrumentedAttribute[Any], user_id: UUID
+) -> list[dict[str, Any]]:
+    columns = [
+        column.label(to_camel(column.name))
+        for column in inspect(user_column.class_).columns
+        if column.name not in OMITTED_COLUMN_NAMES
+    ]
+    rows = session.execute(select(*columns).where(user_column == user_id)).mappings()
+    return [dict(row) for row in rows]
+
+
+def export_account(session: Session, user: User) -> dict[str, Any]:
+    sections = {
+        name: export_rows(session, column, user.id) for name, column in EXPORT_SECTIONS.items()
+    }
+    for media in sections["media"]:
+        media["url"] = f"{get_settings().public_url}/media/{media['key']}"
+    (profile,) = export_rows(session, User.id, user.id)
+    return {"exportedAt": get_current_time(), "profile": profile, **sections}
