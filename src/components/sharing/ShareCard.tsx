@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Illustration, Logo, TreePortrait } from '@/components/art';
-import { Gradient, QrCode, RemotePhoto, Text, type TextProps } from '@/components/base';
+import { Gradient, QrCode, RemotePhoto, Text } from '@/components/base';
+import type { TextProps } from '@/components/base/Text';
 import { createStyles, useTheme } from '@/styles';
 
 import type { SharedItem } from './sharedItem';
