@@ -1,9 +1,17 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// These packages ship only ES modules, so Babel must transform them too.
+const transformIgnorePatterns = expoPreset.transformIgnorePatterns.map((pattern) =>
+  pattern.replace('(?!(', '(?!(@iconify-icons|'),
+);
+
 function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/guest', '<rootDir>/test'],
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
+    transformIgnorePatterns,
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/setup.js'],
     moduleNameMapper: {

@@ -1,4 +1,4 @@
-// Renders the pictures of the Waste, Leaf and Size games to PNG. As image files they stay out of
+// Renders the pictures of the quiz games and EcoSchool to PNG. As image files they stay out of
 // the guest page's JavaScript. Run `npm run generate:quiz-pictures` after changing a drawing.
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -71,6 +71,50 @@ const SIZE_ICONS = {
   adult: 'person-standing-medium',
   house: 'house',
 };
+const SCHOOL_ICON_NAMES = [
+  'baby-chick',
+  'bat',
+  'bathtub',
+  'bicycle',
+  'bird',
+  'bug',
+  'butterfly',
+  'chipmunk',
+  'cloud-with-rain',
+  'crescent-moon',
+  'droplet',
+  'factory',
+  'fallen-leaf',
+  'globe-showing-europe-africa',
+  'graduation-cap',
+  'hedgehog',
+  'herb',
+  'high-voltage',
+  'honeybee',
+  'hourglass-not-done',
+  'house',
+  'ice',
+  'leaf-fluttering-in-wind',
+  'microbe',
+  'microscope',
+  'mushroom',
+  'open-book',
+  'owl',
+  'recycling-symbol',
+  'red-apple',
+  'seedling',
+  'shield',
+  'sun',
+  'sun-behind-cloud',
+  'sun-behind-rain-cloud',
+  'sunflower',
+  'tulip',
+  'turtle',
+  'warning',
+  'water-wave',
+  'wood',
+  'worm',
+];
 
 async function loadIcon(iconName) {
   const { default: icon } = await import(`@iconify-icons/fluent-emoji-flat/${iconName}.js`);
@@ -167,6 +211,10 @@ const sizePictures = {
   birch: trees.birch,
   spruce: trees.spruce,
 };
+const schoolPictures = {
+  ...(await loadIcons(Object.fromEntries(SCHOOL_ICON_NAMES.map((name) => [name, name])))),
+  ...(await loadDrawings('games/school/source')),
+};
 
 await writePictures('quiz', await loadDrawings('games/quiz/source'), renderScene);
 await writePictures('waste', await loadDrawings('games/waste/source'), renderScene);
@@ -177,6 +225,7 @@ await writePictures('waste/kinds', wasteKinds, renderPicture);
 await writePictures('waste/silhouettes', wasteKinds, renderSilhouette);
 await writePictures('leaf/leaves', leaves, renderPicture);
 await writePictures('leaf/trees', trees, renderPicture);
+await writePictures('school', schoolPictures, renderPicture);
 const sizeAspectRatios = await writePictures('size', sizePictures, renderCropped);
 await writeFile(
   path.join(ASSET_DIRECTORY, 'games/size/aspectRatios.json'),

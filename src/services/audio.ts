@@ -40,5 +40,9 @@ export interface Playback {
 
 export interface AudioPlayer {
   /** Loads a local or remote file without starting it. */
-  createPlayback(uri: string, onStatus: (status: PlaybackStatus) => void): Playback;
+  createPlayback(
+    uri: string,
+    onStatus: (status: PlaybackStatus) => void,
+    headers?: Record<string, string>,
+  ): Playback;
 }

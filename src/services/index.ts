@@ -13,6 +13,7 @@ export type * from './permission';
 export type * from './pickers';
 export type * from './push';
 export type * from './services';
+export * from './sharing';
 export type * from './storage';
 export type * from './subscription';
 export type * from './system';

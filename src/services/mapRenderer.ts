@@ -14,8 +14,7 @@ export interface MapMarker {
 export interface MapCluster {
   id: string;
   coordinate: Coordinate;
-  pinCount: number;
-  /** `pinCount`, abbreviated to fit the circle. */
+  /** The number of pins, abbreviated to fit the circle. */
   countLabel: string;
   accessibilityLabel: string;
 }

@@ -8,8 +8,8 @@ export type MediaType = 'image/jpeg' | 'audio/mp4';
  * directory changes when the app is updated.
  */
 export interface MediaFiles {
-  /** Moves `sourceUri` into the document directory, creating parents and replacing the target. */
-  moveToDocuments(sourceUri: string, relativePath: string): Promise<void>;
+  /** Copies `sourceUri` into the document directory, creating parents and replacing the target. */
+  copyToDocuments(sourceUri: string, relativePath: string): Promise<void>;
   /** Returns the current URI of a file in the document directory. */
   resolveUri(relativePath: string): string;
   hasFile(uri: string): Promise<boolean>;

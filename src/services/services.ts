@@ -12,6 +12,7 @@ import type { MediaFiles } from './mediaFiles';
 import type { NetworkMonitor } from './network';
 import type { DatePicker, PhotoPicker } from './pickers';
 import type { PushGateway } from './push';
+import type { SharingService } from './sharing';
 import type { KeyValueStorage, TokenStore } from './storage';
 import type {
   AppStateMonitor,
@@ -50,6 +51,7 @@ export interface Services {
   photoPicker: PhotoPicker;
   /** Null on the phone: the first release has no push vendor. */
   pushGateway: PushGateway | null;
+  sharing: SharingService;
   splashScreen: SplashScreen;
   storage: KeyValueStorage;
   systemSettings: SystemSettings;
