@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { DailyLesson } from '@/api/school';
+import { Button, Card, OptionRow, Screen, Text } from '@/components/base';
+import { useLanguage } from '@/hooks';
+import { spacing } from '@/styles';
+
+import { LessonIllustration } from './LessonIllustration';
+import { StepProgress } from './StepProgress';
+
+const ILLUSTRATION_HEIGHT_SHARE = 0.2;
+
+interface LessonQuestionsPageProps {
+  lesson: DailyLesson;
+  isSubmitting: boolean;
+  onSubmit: (optionIndices: number[]) => void;
+  onShowCards: () => void;
+}
+
+export function LessonQuestionsPage(props: LessonQuestionsPageProps) {
+  const { lesson, isSubmitting, onSubmit, onShowCards } = props;
+  const { t } = useTranslation('school');
+  const language = useLanguage();
+  const { height } = useWindowDimensions();
+  const [questionIndex, setQuestionIndex] = useState(0);
+  // It has no gaps, because a question must be answered before the next one opens.
+  const [optionIndices, setOptionIndices] = useState<number[]>([]);
+  const questionCount = lesson.questions.length;
+  const question = lesson.questions[questionIndex];
+  const card = lesson.cards[questionIndex];
+  const selectedIndex = optionIndices[questionIndex];
+  if (!question) return null;
+
+  function selectOption(optionIndex: number) {
+    const updatedIndices = [...optionIndices];
+    updatedIndices[questionIndex] = optionIndex;
+    setOptionIndices(updatedIndices);
+  }
+
+  const footerAction =
+    questionIndex < questionCount - 1
+      ? { label: t('next'), onPress: () => setQuestionIndex(questionIndex + 1) }
+      : { label: t('submit'), onPress: () => onSubmit(optionIndices) };
+
+  return (
+    <Screen
+      title={t('title')}
+      onLeadingPress={questionIndex > 0 ? () => setQuestionIndex(questionIndex - 1) : onShowCards}
+      footer={
+        <Button
+          {...footerAction}
+          isLoading={isSubmitting}
+          isDisabled={selectedIndex === undefined}
+        />
+      }
+    >
+      <StepProgress
+        label={t('questionOf', { number: questionIndex + 1, total: questionCount })}
+        stepIndex={questionIndex}
+        stepCount={questionCount}
+      />
+      {card && (
+        <Card padding="none">
+          <LessonIllustration
+            name={card.illustration}
+            height={height * ILLUSTRATION_HEIGHT_SHARE}
+          />
+        </Card>
+      )}
+      <Text role="heading" variant="section">
+        {question.text[language]}
+      </Text>
+      <View role="radiogroup" accessibilityLabel={question.text[language]} style={styles.options}>
+        {question.options.map((option, optionIndex) => (
+          <OptionRow
+            key={optionIndex}
+            title={option[language]}
+            isSelected={optionIndex === selectedIndex}
+            onPress={() => selectOption(optionIndex)}
+          />
+        ))}
+      </View>
+      <Text variant="caption" align="center">
+        {t('passRule', { required: lesson.requiredCorrectCount })}
+      </Text>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ options: { gap: spacing.sm } });
