@@ -11,6 +11,11 @@ export function getDraftKey(userId: string, formName: string): string {
   return `draft/${userId}/${formName}`;
 }
 
+/** The form for a new item and the edit form of each queue item have separate drafts. */
+export function getItemFormName(kind: string, queueItemId: string | undefined): string {
+  return `${kind}/${queueItemId ?? 'new'}`;
+}
+
 /** Resolves with null if there is no draft, or none that `schema` accepts. */
 export async function loadDraft<Draft>(
   { crashReporter, storage }: DraftServices,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ApiClient } from '@/api/client';
+import type { Schemas } from '@/api/types';
 import type { MediaFiles } from '@/services/mediaFiles';
 
 import type { QueueItem } from './queueItem';
@@ -39,7 +40,13 @@ export async function uploadMedia(
   return mediaKeySchema.parse(response.data);
 }
 
-function buildRecordRequest(item: QueueItem, mediaKey: string) {
+type RecordRequest =
+  | { path: '/trees'; body: Schemas['TreeUpload'] }
+  | { path: '/reports'; body: Schemas['ReportUpload'] }
+  | { path: '/plantings'; body: Schemas['PlantingUpload'] }
+  | { path: '/stories'; body: Schemas['StoryUpload'] };
+
+function buildRecordRequest(item: QueueItem, mediaKey: string): RecordRequest {
   switch (item.kind) {
     case 'scan':
       return { path: '/trees', body: { ...item.payload, photoKey: mediaKey } };

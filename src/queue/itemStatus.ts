@@ -42,9 +42,9 @@ function isWaitingForTree(item: QueueItem, items: readonly QueueItem[]): boolean
 
 function isRetryDelayRunning({ nextAttemptAt }: QueueItem, now: number): boolean {
   if (nextAttemptAt === null) return false;
-  // A remainder above the longest delay means that the device's clock was set back.
+  // A remainder far above the longest delay means that the device's clock was set back.
   const remainingMs = nextAttemptAt - now;
-  return remainingMs > 0 && remainingMs <= getRetryDelayMs(MAX_ATTEMPTS - 1);
+  return remainingMs > 0 && remainingMs <= getRetryDelayMs(MAX_ATTEMPTS);
 }
 
 /** Explains the state of `item`. The queue sends exactly the items whose status is `ready`. */

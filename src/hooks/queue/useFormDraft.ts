@@ -5,7 +5,7 @@ import { deleteDraft, getDraftKey, loadDraft } from '@/drafts/draftStorage';
 import { useSession } from '@/hooks';
 import { useServices } from '@/services';
 
-interface FormDraft<Draft> {
+export interface FormDraft<Draft> {
   isLoaded: boolean;
   /** The draft at the time of mounting, for the form's initial values. */
   draft: Draft | null;

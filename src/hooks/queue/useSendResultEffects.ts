@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { invalidateServerData } from '@/api/invalidateServerData';
 import { useErrorMessage, useFeedback, useSession } from '@/hooks';
 import type { SendResult } from '@/queue';
 
@@ -35,10 +36,9 @@ export function useSendResultEffects(): void {
     const unsubscribe = queue.subscribeToResults((result) => {
       reportResult(result);
       if (!result.record) return;
-      // A new record can change the map, the profile, progress, missions and leaderboards.
       timer ??= setTimeout(() => {
         timer = undefined;
-        void queryClient.invalidateQueries();
+        void invalidateServerData(queryClient);
       }, INVALIDATION_DELAY_MS);
     });
     return () => {
