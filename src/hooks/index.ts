@@ -6,5 +6,7 @@ export { useFormat, useLanguage } from './useFormat';
 export { useIsOnline } from './useIsOnline';
 export { useNow } from './useNow';
 export { usePullToRefresh } from './usePullToRefresh';
+export { useRefetchOnFocus } from './useRefetchOnFocus';
 export { useApiClient, useSession } from './useSession';
 export { useSettings } from './useSettings';
+export { useUserName } from './useUserName';

@@ -2,13 +2,18 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '@/services';
 
-/** Returns milliseconds since the epoch, and re-renders every `intervalMs`. */
+/** Returns milliseconds since the epoch, updated every `intervalMs` and on return to the app. */
 export function useNow(intervalMs: number): number {
-  const { clock } = useServices();
+  const { appState, clock } = useServices();
   const [now, setNow] = useState(clock.now);
   useEffect(() => {
-    const timerId = setInterval(() => setNow(clock.now()), intervalMs);
-    return () => clearInterval(timerId);
-  }, [clock, intervalMs]);
+    const updateNow = () => setNow(clock.now());
+    const timerId = setInterval(updateNow, intervalMs);
+    const unsubscribe = appState.subscribe(updateNow);
+    return () => {
+      clearInterval(timerId);
+      unsubscribe();
+    };
+  }, [appState, clock, intervalMs]);
   return now;
 }

@@ -2,6 +2,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
 
+import { formatDuration } from './formatDuration';
 import type { Language } from './languages';
 
 const LOCALES = { en: enGB, de };
@@ -11,12 +12,6 @@ const ONE_MINUTE_MS = 60_000;
 type Instant = string | number | Date;
 
 export type Formatters = ReturnType<typeof createFormatters>;
-
-/** Formats seconds as `0:42`. */
-export function formatDuration(seconds: number): string {
-  const wholeSeconds = Math.max(0, Math.round(seconds));
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
-}
 
 export function createFormatters(language: Language, getNow: () => number) {
   const locale = LOCALES[language];

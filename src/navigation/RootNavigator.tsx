@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppNotices } from '@/components/notices/AppNotices';
 import { AccountSetupScreen } from '@/screens/onboarding/AccountSetupScreen';
 import { type LinkSource, useServices } from '@/services';
 import { SessionContext } from '@/session/contexts';
@@ -44,6 +45,7 @@ export function RootNavigator({ links }: { links: LinkSource }) {
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
       </Stack.Navigator>
+      <AppNotices />
     </NavigationContainer>
   );
 }

@@ -1,56 +1,9 @@
 import type { ComponentType } from 'react';
 import type { SvgProps } from 'react-native-svg';
 
+import type { Schemas } from '@/api/types';
+
 export type SvgAsset = ComponentType<SvgProps>;
-export type CrownForm =
-  | 'oak'
-  | 'maple'
-  | 'linden'
-  | 'plane'
-  | 'birch'
-  | 'cherry'
-  | 'willow'
-  | 'spruce'
-  | 'pine'
-  | 'poplar'
-  | 'chestnut'
-  | 'cypress'
-  | 'ginkgo'
-  | 'rowan';
-export type LeafType =
-  | 'english-oak'
-  | 'sessile-oak'
-  | 'red-oak'
-  | 'norway-maple'
-  | 'sycamore-maple'
-  | 'field-maple'
-  | 'plane'
-  | 'linden'
-  | 'birch'
-  | 'ginkgo'
-  | 'beech'
-  | 'hornbeam'
-  | 'elm'
-  | 'hazel'
-  | 'alder'
-  | 'poplar'
-  | 'willow'
-  | 'cherry'
-  | 'horse-chestnut'
-  | 'sweet-chestnut'
-  | 'ash'
-  | 'rowan'
-  | 'black-locust'
-  | 'walnut'
-  | 'hawthorn'
-  | 'holly'
-  | 'tulip-tree'
-  | 'sweetgum'
-  | 'magnolia'
-  | 'catalpa'
-  | 'pine'
-  | 'spruce'
-  | 'yew'
-  | 'larch'
-  | 'cypress';
-export type Rank = 'seed' | 'sprout' | 'sapling' | 'youngTree' | 'oak' | 'ancientOak';
+export type CrownForm = Schemas['CrownForm'];
+export type LeafType = Schemas['LeafType'];
+export type Rank = Schemas['Rank'];

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, createStyles, MIN_TARGET_SIZE } from '@/styles';
@@ -6,6 +6,9 @@ import { type ColorName, createStyles, MIN_TARGET_SIZE } from '@/styles';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { type RevealItem, useScrollIntoView } from './useScrollIntoView';
+
+const RevealChipContext = createContext<RevealItem | undefined>(undefined);
 
 interface ChipProps {
   label: string;
@@ -31,6 +34,7 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps) {
   const styles = useStyles();
+  const revealChip = use(RevealChipContext);
   const labelColor = isSelected ? 'onPrimary' : 'heading';
   return (
     <PressableScale
@@ -38,6 +42,7 @@ export function Chip({
       aria-checked={isSelected}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
+      onLayout={isSelected ? revealChip : undefined}
       style={styles.target}
     >
       <View style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}>
@@ -60,15 +65,17 @@ interface ChipRowProps {
 
 export function ChipRow({ isInsidePadding = true, style, children }: ChipRowProps) {
   const styles = useStyles();
+  const { scrollRef, revealItem } = useScrollIntoView();
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[styles.row, isInsidePadding && styles.fullWidth, style]}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <RevealChipContext value={revealItem}>{children}</RevealChipContext>
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { createStyles } from '@/styles';
 
 import { Button } from './Button';
+import { ListCell } from './ListCell';
 import { QueryState } from './QueryState';
 import { SkeletonList } from './Skeleton';
 
@@ -23,6 +24,8 @@ interface PagedListProps<Item> extends Pick<
   skeleton?: ReactNode;
   /** Space after the last item, such as for a floating button. */
   bottomInset?: number;
+  /** Joins the items into one card, where they are otherwise separate. */
+  isGrouped?: boolean;
 }
 
 function ItemGap() {
@@ -36,6 +39,8 @@ export function PagedList<Item>({
   header,
   skeleton,
   bottomInset = 0,
+  isGrouped = false,
+  renderItem,
   ...listProps
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
@@ -45,10 +50,17 @@ export function PagedList<Item>({
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   };
 
+  const renderCell: ListRenderItem<Item> = (info) => (
+    <ListCell isFirst={info.index === 0} isLast={info.index + 1 === query.data?.length}>
+      {renderItem?.(info)}
+    </ListCell>
+  );
+
   return (
     <FlashList
-      ItemSeparatorComponent={ItemGap}
+      ItemSeparatorComponent={isGrouped ? undefined : ItemGap}
       {...listProps}
+      renderItem={isGrouped ? renderCell : renderItem}
       data={isRefusal(query.error) ? [] : query.data}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"

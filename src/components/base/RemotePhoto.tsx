@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/services';
+import { SessionContext } from '@/session/contexts';
 import { createStyles } from '@/styles';
 
 import { Icon } from './Icon';
@@ -34,12 +35,22 @@ export function RemotePhoto({
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const variantPath = isThumbnail ? '/thumbnail' : '';
   const sourceUri = uri ?? (photoKey && `${config.apiUrl}/media/${photoKey}${variantPath}`);
+  // The photo of a hidden item is served only to its author and to moderators.
+  const sessionToken = use(SessionContext)?.token;
+  const token = uri ? undefined : sessionToken;
+  const source = useMemo(
+    () => ({
+      uri: sourceUri ?? undefined,
+      headers: token ? { Authorization: `Bearer ${token}` } : undefined,
+    }),
+    [sourceUri, token],
+  );
 
   return (
     <View style={[styles.frame, style]}>
       {sourceUri && sourceUri !== failedUri ? (
         <Image
-          source={sourceUri}
+          source={source}
           recyclingKey={sourceUri}
           contentFit="cover"
           transition={150}

@@ -3,6 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { createStyles, MIN_TARGET_SIZE } from '@/styles';
 
 import { Text } from './Text';
+import { useScrollIntoView } from './useScrollIntoView';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -19,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   variant = 'pill',
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const { scrollRef, revealItem } = useScrollIntoView();
   const isPill = variant === 'pill';
   const tabList = (
     <View role="tablist" style={isPill ? styles.pillList : styles.underlineList}>
@@ -31,6 +33,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             accessibilityLabel={option.label}
             onPress={() => onChange(option.value)}
+            onLayout={isSelected ? revealItem : undefined}
             style={({ pressed }) => [
               styles.tab,
               isPill && styles.pillTab,
@@ -50,6 +53,7 @@ export function SegmentedControl<Value extends string>({
   if (isPill) return tabList;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}

@@ -14,6 +14,7 @@ export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';
 export { LightStatusBar } from './LightStatusBar';
+export { ListCell } from './ListCell';
 export { ListGroup, ListRow } from './ListRow';
 export { Notice } from './Notice';
 export { OptionRow } from './OptionRow';

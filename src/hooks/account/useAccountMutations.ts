@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteAccount, fetchAccountExport } from '@/api/account';
 import { getQueryCacheKey } from '@/api/queryClient';
+import { getLastSeenAwardKey } from '@/feedback/unseenAwards';
 import { useApiClient, useFeedback, useSession } from '@/hooks';
 import { useDeleteLocalAccountData } from '@/hooks/queue';
 import { useServices } from '@/services';
@@ -56,6 +57,7 @@ export function useDeleteAccountMutation() {
       await Promise.all([
         deleteLocalAccountData(),
         storage.removeItem(getQueryCacheKey(user.id)),
+        storage.removeItem(getLastSeenAwardKey(user.id)),
       ]).catch(crashReporter.reportError);
       signOut.mutate();
       showSuccess(t('deleteAccount.done'));

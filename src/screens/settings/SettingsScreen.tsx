@@ -14,7 +14,7 @@ import { useServices } from '@/services';
 import { createStyles } from '@/styles';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'moderation']);
   const styles = useStyles();
   const { config } = useServices();
   const { user } = useSession();
@@ -50,6 +50,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           value={user.homeArea?.cityName ?? t('homeArea.notSet')}
           onPress={() => navigation.navigate('HomeArea')}
         />
+        <ListRow
+          icon="account-cancel-outline"
+          title={t('moderation:blocks.title')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
       </SettingsSection>
 
       <SettingsSection title={t('sections.app')}>
@@ -68,6 +73,11 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           title={t('language')}
           value={t(`languages.${settings.language ?? 'device'}`)}
           onPress={() => setOpenSheet('language')}
+        />
+        <ListRow
+          icon="heart-outline"
+          title={t('credits.title')}
+          onPress={() => navigation.navigate('Credits')}
         />
       </SettingsSection>
 

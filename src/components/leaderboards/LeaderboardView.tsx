@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Leaderboard } from '@/api/leaderboards';
+import { Icon, ListCell, QueryState, Skeleton, SkeletonList } from '@/components/base';
+import { usePullToRefresh, useRefetchOnFocus, useSession } from '@/hooks';
+import { createStyles, useTheme } from '@/styles';
+
+import { LeaderboardRow } from './LeaderboardRow';
+import { getListRows } from './leaderboardRows';
+import { OwnStanding } from './OwnStanding';
+import { Podium, usePodiumSize } from './Podium';
+
+interface LeaderboardViewProps {
+  query: UseQueryResult<Leaderboard>;
+  /** Formats a score with its unit. */
+  formatScore: (score: number) => string;
+  empty: ReactNode;
+  /** Shown above the podium. */
+  notice?: ReactNode;
+  /** Shown below the podium, when the board has entries but none of the user's. */
+  unrankedNotice: ReactNode;
+}
+
+export function LeaderboardView({
+  query,
+  formatScore,
+  empty,
+  notice,
+  unrankedNotice,
+}: LeaderboardViewProps) {
+  const styles = useStyles();
+  const { user } = useSession();
+  const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
+  useRefetchOnFocus(query.refetch);
+
+  return (
+    <>
+      <FlashList
+        data={query.data && getListRows(query.data)}
+        keyExtractor={(row) => row.entry.user.id}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {notice}
+            <QueryState
+              query={query}
+              skeleton={<LeaderboardSkeleton />}
+              isEmpty={({ topEntries }) => topEntries.length === 0}
+              empty={empty}
+            >
+              {({ topEntries, ownEntry }) => (
+                <>
+                  <Podium entries={topEntries} formatScore={formatScore} />
+                  {!ownEntry && unrankedNotice}
+                </>
+              )}
+            </QueryState>
+          </View>
+        }
+        renderItem={({ item: { entry, startsGroup, endsGroup }, index }) => (
+          <>
+            {startsGroup && index > 0 && (
+              <View style={styles.gap}>
+                <Icon name="dots-vertical" color="muted" />
+              </View>
+            )}
+            <ListCell
+              isFirst={startsGroup}
+              isLast={endsGroup}
+              isHighlighted={entry.user.id === user.id}
+            >
+              <LeaderboardRow entry={entry} formatScore={formatScore} />
+            </ListCell>
+          </>
+        )}
+      />
+      {query.data && <OwnStanding leaderboard={query.data} formatScore={formatScore} />}
+    </>
+  );
+}
+
+function LeaderboardSkeleton() {
+  const { radii } = useTheme();
+  const { height } = usePodiumSize();
+  return (
+    <>
+      <Skeleton height={height} radius={radii.card} />
+      <SkeletonList rowCount={4} rowHeight={52} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  header: { gap: spacing.ms, paddingBottom: spacing.ms },
+  gap: { alignItems: 'center', paddingVertical: spacing.xs },
+}));
