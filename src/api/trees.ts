@@ -6,6 +6,7 @@ import type { Schemas } from './types';
 export type Tree = Schemas['TreeDetail'];
 export type TreeSummary = Schemas['TreeSummary'];
 export type NearbyTree = Schemas['NearbyTree'];
+export type PlantingSummary = Schemas['PlantingSummary'];
 export type TreeRelation = 'scanned' | 'guarded';
 
 export async function fetchTree(client: ApiClient, treeId: string): Promise<Tree> {
@@ -30,6 +31,14 @@ export async function fetchOwnTrees(
   return (await client.get<Schemas['Page_TreeSummary_']>('/me/trees', { params })).data;
 }
 
+export async function fetchOwnPlantings(
+  client: ApiClient,
+  cursor: string | undefined,
+): Promise<Schemas['Page_PlantingSummary_']> {
+  const params = { cursor };
+  return (await client.get<Schemas['Page_PlantingSummary_']>('/me/plantings', { params })).data;
+}
+
 /** A null `speciesTaxonId` marks the tree as Unknown. */
 export async function updateTreeSpecies(
   client: ApiClient,
@@ -39,12 +48,12 @@ export async function updateTreeSpecies(
   return (await client.put<Tree>(`${getTreePath(treeId)}/species`, { speciesTaxonId })).data;
 }
 
-export async function protectTree(client: ApiClient, treeId: string): Promise<void> {
-  await client.put(`${getTreePath(treeId)}/guardian`);
+export async function protectTree(client: ApiClient, treeId: string): Promise<Tree> {
+  return (await client.put<Tree>(`${getTreePath(treeId)}/guardian`)).data;
 }
 
-export async function releaseTree(client: ApiClient, treeId: string): Promise<void> {
-  await client.delete(`${getTreePath(treeId)}/guardian`);
+export async function releaseTree(client: ApiClient, treeId: string): Promise<Tree> {
+  return (await client.delete<Tree>(`${getTreePath(treeId)}/guardian`)).data;
 }
 
 export async function deleteTree(client: ApiClient, treeId: string): Promise<void> {

@@ -42,3 +42,7 @@ export function parseCoordinate(text: string): Coordinate | null {
   const [lat = NaN, lng = NaN] = match.slice(1).map((part) => Number(part.replace(',', '.')));
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 }
+
+export function roundCoordinate({ lat, lng }: Coordinate, decimalCount: number): Coordinate {
+  return { lat: Number(lat.toFixed(decimalCount)), lng: Number(lng.toFixed(decimalCount)) };
+}

@@ -1,5 +1,11 @@
 import { wrapLongitude, type Coordinate } from './coordinate';
-import { getWorldSize, projectCoordinate, unprojectPoint } from './webMercator';
+import {
+  clampNumber,
+  getMetresPerDp,
+  getWorldSize,
+  projectCoordinate,
+  unprojectPoint,
+} from './webMercator';
 
 export interface MapCamera {
   center: Coordinate;
@@ -66,4 +72,16 @@ export function containsCoordinate(
 ): boolean {
   const containsLongitude = west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
   return containsLongitude && lat >= south && lat <= north;
+}
+
+const ACCURACY_CIRCLE_RADIUS_DP = 150;
+
+/** Centres on a fix at street level, or as far out as shows its whole accuracy circle. */
+export function getCameraForFix({
+  lat,
+  lng,
+  accuracyMetres,
+}: Coordinate & { accuracyMetres: number }): MapCamera {
+  const zoom = Math.log2((getMetresPerDp(lat, 0) * ACCURACY_CIRCLE_RADIUS_DP) / accuracyMetres);
+  return { center: { lat, lng }, zoom: clampNumber(zoom, MIN_ZOOM, STREET_ZOOM) };
 }

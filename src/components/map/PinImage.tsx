@@ -1,4 +1,4 @@
-import { Image, StyleSheet } from 'react-native';
+import { Image } from 'react-native';
 
 import { PIN_IMAGE_ANCHOR, PIN_IMAGE_SIZE, PIN_IMAGES, type PinImageName } from '@/components/art';
 
@@ -8,8 +8,7 @@ export const PIN_TIP_MARGINS = {
   marginTop: -PIN_IMAGE_SIZE.height * PIN_IMAGE_ANCHOR.y,
 };
 
-export function PinImage({ name }: { name: PinImageName }) {
-  return <Image aria-hidden source={PIN_IMAGES[name]} fadeDuration={0} style={styles.image} />;
+export function PinImage({ name, scale = 1 }: { name: PinImageName; scale?: number }) {
+  const size = { width: PIN_IMAGE_SIZE.width * scale, height: PIN_IMAGE_SIZE.height * scale };
+  return <Image aria-hidden source={PIN_IMAGES[name]} fadeDuration={0} style={size} />;
 }
-
-const styles = StyleSheet.create({ image: PIN_IMAGE_SIZE });

@@ -23,6 +23,8 @@ export interface ItemLocationState {
 }
 
 interface ItemLocationOptions {
+  /** False neither prompts for the permission nor starts the receiver. Default: true. */
+  isEnabled?: boolean;
   /** True follows the user. False keeps the current precise fix, or the first one to arrive. */
   isTracking?: boolean;
   /** A position that is already decided, such as that of a queued item. Read on mount only. */
@@ -43,6 +45,7 @@ function getReadingStatus({ fix, isExpired }: Reading): ItemLocationStatus {
 
 /** The position of a new scan, report or planting: a fresh fix, or a pin placed by hand. */
 export function useItemLocation({
+  isEnabled = true,
   isTracking = false,
   initialLocation = null,
 }: ItemLocationOptions = {}): ItemLocationState {
@@ -53,7 +56,7 @@ export function useItemLocation({
   const [reading, setReading] = useState<Reading>({ fix: null, isExpired: false });
   const readingStatus = getReadingStatus(reading);
 
-  const needsFix = fixedLocation === null && (isTracking || readingStatus !== 'ready');
+  const needsFix = isEnabled && fixedLocation === null && (isTracking || readingStatus !== 'ready');
   const needsPrompt = needsFix && permission === 'undetermined';
   useEffect(() => {
     if (needsPrompt) void requestPermission();

@@ -1,0 +1,94 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { type Coordinate, getDistanceMetres } from '@/geo/coordinate';
+import {
+  getCameraForFix,
+  type MapCamera,
+  type MapViewport,
+  PLACEMENT_ZOOM,
+  STREET_ZOOM,
+  WORLD_CAMERA,
+} from '@/geo/viewport';
+import { useQueueItems } from '@/hooks/queue';
+import { toQueuedPin } from '@/map/mapPins';
+import { type LocationFix, type MapHandle, useServices } from '@/services';
+
+import { mapSnapshotOptions } from './mapQueries';
+
+/** While the camera follows the user, it moves once they are this far from its last position. */
+const FOLLOW_DISTANCE_METRES = 40;
+
+interface MapCameraState {
+  mapRef: RefObject<MapHandle | null>;
+  initialCamera: MapCamera;
+  viewport: MapViewport | null;
+  setViewport: (viewport: MapViewport) => void;
+  moveCamera: (camera: MapCamera) => void;
+  followUser: () => void;
+  stopFollowing: () => void;
+}
+
+/**
+ * Opens on the cached map, then follows the user until they move the map. It also moves to each
+ * new `target` and to each item that the user adds.
+ */
+export function useMapCamera(
+  userLocation: LocationFix | null,
+  target: Partial<Coordinate> | undefined,
+): MapCameraState {
+  const { clock } = useServices();
+  const queryClient = useQueryClient();
+  const mapRef = useRef<MapHandle>(null);
+  const isFollowingRef = useRef(true);
+  const followedFixRef = useRef<LocationFix | null>(null);
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const [mountedAt] = useState(() => clock.now());
+  const [initialCamera] = useState(
+    () => queryClient.getQueryData(mapSnapshotOptions.queryKey)?.camera ?? WORLD_CAMERA,
+  );
+
+  const stopFollowing = () => {
+    isFollowingRef.current = false;
+  };
+  const moveCamera = (camera: MapCamera) => {
+    stopFollowing();
+    mapRef.current?.moveCamera(camera);
+  };
+  const followUser = () => {
+    isFollowingRef.current = true;
+    followedFixRef.current = userLocation;
+    if (userLocation) mapRef.current?.moveCamera(getCameraForFix(userLocation));
+  };
+
+  const handleUserMove = useEffectEvent((fix: LocationFix) => {
+    const followedFix = followedFixRef.current;
+    const hasMoved =
+      !followedFix ||
+      getDistanceMetres(followedFix, fix) > FOLLOW_DISTANCE_METRES ||
+      getCameraForFix(fix).zoom > getCameraForFix(followedFix).zoom + 1;
+    if (isFollowingRef.current && hasMoved) followUser();
+  });
+  useEffect(() => {
+    if (userLocation) handleUserMove(userLocation);
+  }, [userLocation]);
+
+  const showTarget = useEffectEvent(({ lat, lng }: Partial<Coordinate>) => {
+    // A link gives its parameters as text.
+    const center = { lat: Number(lat), lng: Number(lng) };
+    if (Number.isFinite(center.lat + center.lng)) moveCamera({ center, zoom: PLACEMENT_ZOOM });
+  });
+  useEffect(() => {
+    if (target) showTarget(target);
+  }, [target]);
+
+  const newestItem = useQueueItems()[0];
+  const showNewestItem = useEffectEvent(() => {
+    const pin = newestItem && newestItem.createdAt >= mountedAt ? toQueuedPin(newestItem) : null;
+    const zoom = Math.max(viewport?.zoom ?? STREET_ZOOM, STREET_ZOOM);
+    if (pin) mapRef.current?.moveCamera({ center: { lat: pin.lat, lng: pin.lng }, zoom });
+  });
+  useEffect(() => showNewestItem(), [newestItem?.id]);
+
+  return { mapRef, initialCamera, viewport, setViewport, moveCamera, followUser, stopFollowing };
+}
