@@ -42,7 +42,6 @@ const SIZE_ICONS = {
   'sweet-chestnut': 'chestnut',
   egg: 'egg',
   apple: 'red-apple',
-  'roman-snail': 'snail',
   'monarch-butterfly': 'butterfly',
   'fly-agaric': 'mushroom',
   hedgehog: 'hedgehog',

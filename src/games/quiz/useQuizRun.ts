@@ -37,6 +37,8 @@ interface QuizRun<Round, Answer> extends QuizProgress {
   round: Round;
   /** Undefined until the current round is answered; null after a timeout. */
   answer: Answer | null | undefined;
+  /** True once the current round's feedback has been shown for its whole duration. */
+  canAdvance: boolean;
   submitAnswer: (answer: Answer | null) => void;
   advance: () => void;
 }
@@ -52,7 +54,7 @@ export function useQuizRun<Round extends { timeLimitMs: number }, Answer>(
   options: QuizRunOptions<Round, Answer>,
 ): QuizRun<Round, Answer> {
   const { rounds, isRunning, isCorrect, feedbackDurationsMs } = options;
-  const [{ roundIndex, answers, isFinished }, dispatch] = useReducer(
+  const [{ roundIndex, answers, completedRoundIndex, isFinished }, dispatch] = useReducer(
     reduceQuizState<Answer>,
     createQuizState<Answer>(),
   );
@@ -110,6 +112,7 @@ export function useQuizRun<Round extends { timeLimitMs: number }, Answer>(
     outcomes,
     questionTimer,
     feedbackTimer,
+    canAdvance: completedRoundIndex === roundIndex,
     submitAnswer,
     advance,
   };

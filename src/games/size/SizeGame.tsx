@@ -22,11 +22,12 @@ import { EstimateReadout, VerdictReadout } from './SizeReadout';
 import { SizeSlider } from './SizeSlider';
 import { SizeStage } from './SizeStage';
 
-// Next is ignored for this long, so that a double tap on Check does not skip the reveal.
+// Next is disabled for this long, so that a double tap on Check does not skip the reveal.
 const FEEDBACK_DURATIONS_MS = {
   correct: MIN_FEEDBACK_DURATION_MS,
   mistake: MIN_FEEDBACK_DURATION_MS,
 };
+const GROUND_HEIGHT = 28;
 const STEP_COUNTS_BY_KEY: Partial<Record<string, number>> = {
   ArrowLeft: -1,
   ArrowRight: 1,
@@ -83,7 +84,7 @@ export function SizeGame(props: GameViewProps<'size'>) {
 
   return (
     <View style={styles.fill}>
-      <MeadowScene style={styles.scene}>
+      <MeadowScene groundHeight={SHEET_OVERLAP + GROUND_HEIGHT} style={styles.scene}>
         <QuizHud game={props} progress={run} />
         <Concealable isVisible={isRunning} style={styles.fill}>
           <SizeQuestion subject={round.subject} isRevealed={isRevealed} />
@@ -110,7 +111,11 @@ export function SizeGame(props: GameViewProps<'size'>) {
           onDrag={moveSlider}
           onStep={stepSlider}
         />
-        <Button {...primaryAction} size={isCompact ? 'small' : 'regular'} />
+        <Button
+          {...primaryAction}
+          isDisabled={isRevealed && !run.canAdvance}
+          size={isCompact ? 'small' : 'regular'}
+        />
       </AnswerSheet>
       {nextRound && <PicturePreloader sources={getRoundPictures(nextRound)} />}
     </View>
@@ -120,5 +125,5 @@ export function SizeGame(props: GameViewProps<'size'>) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scene: { flex: 1, paddingBottom: SHEET_OVERLAP },
-  progress: { position: 'absolute', right: spacing.md, bottom: SHEET_OVERLAP + 2 },
+  progress: { position: 'absolute', right: spacing.md, bottom: SHEET_OVERLAP + 6 },
 });

@@ -66,7 +66,12 @@ export function VerdictReadout({ round, answerMm }: { round: SizeRound; answerMm
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   labelledSize: { alignItems: 'center' },
   verdict: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
   verdictTexts: { flexShrink: 1 },

@@ -19,10 +19,10 @@ import { getFittingScale, getProportions, scaleSize, type StageLayout } from './
 import { useFormatSize } from './useFormatSize';
 
 const MIN_REFERENCE_WIDTH = 92;
-const CAPTION_HEIGHT = 36;
+const CAPTION_HEIGHT = 42;
 /** The space beside or above the subject that its measuring line takes. */
 const MEASURE_MARGIN = 16;
-const PICTURE_GAP = 12;
+const PICTURE_GAP = 30;
 const DRAG_TIMING = { duration: 90 };
 const REVEAL_TIMING = { duration: 700 };
 
@@ -144,7 +144,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   outline: {
     position: 'absolute',
     bottom: 0,
-    borderWidth: 2,
+    borderWidth: 3,
     borderStyle: 'dashed',
     borderColor: colors.report,
     borderRadius: radii.sm,

@@ -7,7 +7,7 @@ import { useIsCompact } from '@/games/quiz/layout';
 import { getChoiceState } from '@/games/quiz/quizState';
 import { QuizText } from '@/games/quiz/QuizText';
 import { spacing } from '@/styles';
-import { wasteBinColors } from '@/styles/tokens/wasteColors';
+import { wasteBinColors } from '@/styles/tokens/quizColors';
 
 import { BinPicture } from './BinPicture';
 import { WASTE_BIN_ROWS } from './bins';

@@ -74,9 +74,9 @@ export function BinPicture({ bin, width, droppedKind }: BinPictureProps) {
   );
   const lidStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: -0.3 * width * openness.get() },
-      { translateY: -0.3 * width * openness.get() },
-      { rotate: `${-60 * openness.get()}deg` },
+      { translateX: -0.16 * width * openness.get() },
+      { translateY: -0.14 * width * openness.get() },
+      { rotate: `${-32 * openness.get()}deg` },
     ],
   }));
   return (

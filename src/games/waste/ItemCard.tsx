@@ -36,8 +36,8 @@ function useItemStatus({ round, outcome, isNewKind }: ItemCardProps): ItemStatus
   }
   return {
     label: t('waste.rightBin', { bin: t(`waste.bins.${round.bin}`) }),
-    icon: outcome === 'timeout' ? 'timer-alert-outline' : 'close-thick',
-    tone: 'error',
+    icon: outcome === 'timeout' ? 'timer-alert-outline' : 'arrow-down-bold',
+    tone: 'report',
   };
 }
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import Sky from '@assets/games/waste/sky.svg';
-
+import { Gradient } from '@/components/base/Gradient';
 import { useGameKeys } from '@/games/frame/GameKeys';
 import type { GameViewProps } from '@/games/frame/types';
 import { QuizHud } from '@/games/quiz/QuizHud';
@@ -9,6 +8,7 @@ import { RoundProgress } from '@/games/quiz/RoundProgress';
 import { StreakBadge } from '@/games/quiz/StreakBadge';
 import { MIN_FEEDBACK_DURATION_MS, useQuizRun } from '@/games/quiz/useQuizRun';
 import { spacing } from '@/styles';
+import { quizSceneColors } from '@/styles/tokens/quizColors';
 
 import { BinChoices } from './BinChoices';
 import { WASTE_BINS } from './bins';
@@ -39,7 +39,7 @@ export function WasteGame(props: GameViewProps<'waste'>) {
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
-        <Sky aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill} />
+        <Gradient colors={quizSceneColors.wasteSky} />
         <WasteTrack
           rounds={setup.rounds}
           progress={run}
@@ -65,6 +65,6 @@ export function WasteGame(props: GameViewProps<'waste'>) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   badges: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm, marginLeft: spacing.md },
 });
