@@ -7,6 +7,7 @@ import typer
 from sqlalchemy.orm import Session
 
 from dev.scenarios.boost import build_boost_cap
+from dev.scenarios.games import build_expired_challenge, build_unpaid_day
 from dev.seed.people import RANGER_NAME, get_sample_email
 from treeward.database import open_transaction
 from treeward.discovery import import_domain_modules
@@ -15,6 +16,8 @@ from treeward.users.service import get_or_create_user
 
 SCENARIOS: dict[str, Callable[[Session, User], dict[str, object]]] = {
     "boost-cap": build_boost_cap,
+    "unpaid-day": build_unpaid_day,
+    "expired-challenge": build_expired_challenge,
 }
 
 

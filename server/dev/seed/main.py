@@ -1,5 +1,6 @@
 from sqlalchemy.orm import Session
 
+from dev.seed.games import seed_games
 from dev.seed.people import seed_people
 from dev.seed.town import Town
 from dev.seed.trees import seed_trees
@@ -12,6 +13,7 @@ def seed_town(session: Session) -> None:
     town = Town()
     seed_people(session, town)
     seed_trees(session, town)
+    seed_games(session, town)
     apply_count_changes(session)
     refresh_slots(session)
     grant_due_trees(session)

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 from treeward.auth.dependencies import CurrentUser
 from treeward.clock import get_current_day
 from treeward.dependencies import DatabaseSession
-from treeward.games import guest_router
+from treeward.games import guest_page, guest_router
 from treeward.games.challenges import create_challenge, get_open_challenge_or_raise
 from treeward.games.grade import Game
 from treeward.games.leaderboards import get_daily_leaderboard
@@ -27,6 +27,7 @@ RUN_START_RATE_LIMIT = "120/minute"
 
 router = APIRouter(tags=["games"])
 router.include_router(guest_router.router)
+router.include_router(guest_page.router)
 
 
 @router.get("/games/summary")

@@ -45,6 +45,22 @@ TEXTS = {
         "Enter this code in the app to become friends. You then both earn more eco-tokens.",
         "Gib diesen Code in der App ein, um euch anzufreunden. Dann verdient ihr beide mehr EIT.",
     ),
+    "game.flight": ("Acorn Flight", "Eichelflug"),
+    "game.waste": ("Hedgehog Sort", "Igel räumt auf"),
+    "game.leaf": ("Find the Leaf", "Finde das Blatt"),
+    "game.size": ("Guess the Size", "Schätz die Größe"),
+    "challenge.title": ("{name} challenges you!", "{name} fordert dich heraus!"),
+    "challenge.description": (
+        "Can you beat a score of {score} in {game}? Play in your browser, without the app.",
+        "Schaffst du in „{game}“ mehr als {score}? Spiel im Browser, ganz ohne App.",
+    ),
+    "challenge.score": ("To beat: {score}", "Zu schlagen: {score}"),
+    "challenge.play": ("Play now", "Jetzt spielen"),
+    "challenge.expired.title": ("This challenge is over", "Diese Herausforderung ist vorbei"),
+    "challenge.expired.description": (
+        "Challenges last seven days, and this one has expired. Ask your friend for a new link.",
+        "Herausforderungen gelten sieben Tage, und diese ist abgelaufen. Bitte um einen neuen Link.",
+    ),
     "deleted.title": ("This was deleted", "Das wurde gelöscht"),
     "deleted.description": (
         "Its author or a moderator removed it. There is more to find on the map.",
