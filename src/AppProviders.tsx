@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OverlayHost } from '@/components/base/OverlayHost';
+import { UnsentResultSender } from '@/components/games/UnsentResultSender';
 import { createOverlayStore, OverlayContext } from '@/feedback/overlayStore';
 import { LiveEventsProvider } from '@/hooks/live/LiveEventsProvider';
 import { UploadQueueProvider } from '@/hooks/queue';
@@ -54,6 +55,7 @@ function SignedInProviders({ children }: { children: ReactNode }) {
   return (
     <LiveEventsProvider>
       <UploadQueueProvider>{children}</UploadQueueProvider>
+      <UnsentResultSender />
     </LiveEventsProvider>
   );
 }

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { GuestApp } from './GuestApp';
+
+registerRootComponent(GuestApp);
