@@ -1,5 +1,6 @@
 from sqlalchemy.orm import Session
 
+from dev.seed.community import seed_community
 from dev.seed.games import seed_games
 from dev.seed.people import seed_people
 from dev.seed.town import Town
@@ -13,6 +14,7 @@ def seed_town(session: Session) -> None:
     town = Town()
     seed_people(session, town)
     seed_trees(session, town)
+    seed_community(session, town)
     seed_games(session, town)
     apply_count_changes(session)
     refresh_slots(session)

@@ -6,7 +6,7 @@ from treeward.config import get_settings
 from treeward.errors import NotFoundError
 
 # Must equal `android.package` in app.config.ts.
-ANDROID_PACKAGE_NAME = "org.treeward.app"
+ANDROID_PACKAGE_NAME = "app.treeward.mobile"
 LINK_PATH_PATTERNS = ["/t/*", "/r/*", "/p/*", "/n/*", "/c/*", "/i/*"]
 
 router = APIRouter(prefix="/.well-known")

@@ -81,6 +81,6 @@ class TreeDetail(TreeSummary):
     has_voted_today: bool = False
     is_my_vote: bool = False
     story_count: int = 0
-    # The rarity of the caller's card, or what a new card would get. Null for a tree without a species.
+    # That of the caller's card, or what a new card would get. Null without a species.
     rarity: Rarity | None = None
     my_card_id: UUID | None = None
