@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -19,12 +20,15 @@ export default defineConfig({
   testDir: 'e2e',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  // A page waits for the server much of the time, so two workers also pay off on two cores.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screens', testMatch: '*.screens.ts' },
+    { name: 'benchmarks', testMatch: '*.bench.ts' },
   ],
   use: {
     baseURL: stack.previewUrl,

@@ -9,6 +9,13 @@ const POETRY_RUN = 'poetry -C server run';
 const DATABASE_URL = process.env.DATABASE_URL || 'postgresql:///treeward';
 const REDIS_URL = process.env.REDIS_URL || 'redis://localhost:6379/0';
 
+/** With these, the Expo CLI needs no account and downloads nothing. */
+const EXPO_CLI_ENVIRONMENT = {
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 /** The key is random because the development API listens on the local network. */
 function readOrCreateSecretKey(dataDirectory) {
   const keyPath = path.join(dataDirectory, 'secret-key');
@@ -49,10 +56,7 @@ function defineStack(name, databaseUrl, ports) {
     EXPO_PUBLIC_API_URL: apiUrl,
     EXPO_PUBLIC_LINK_URL: publicUrl,
     EXPO_PUBLIC_INBOX_URL: inboxUrl,
-    // The Expo CLI then needs no account and downloads nothing.
-    EXPO_NO_TELEMETRY: '1',
-    EXPO_OFFLINE: '1',
-    EXPO_UNSTABLE_HEADLESS: '1',
+    ...EXPO_CLI_ENVIRONMENT,
   });
 
   const commands = {
@@ -74,6 +78,7 @@ function appendToDatabaseName(databaseUrl, suffix) {
 }
 
 module.exports = {
+  EXPO_CLI_ENVIRONMENT,
   REPOSITORY_ROOT,
   developmentStack: defineStack('development', DATABASE_URL, {
     api: 8000,

@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import type { Schemas } from '@/api/types';
@@ -9,6 +9,9 @@ import { saveSession } from '@/session/sessionStorage';
 
 import { buildProfile } from '../dev/server/factories';
 import { createTestEnvironment, type TestEnvironment } from './createTestEnvironment';
+
+// The default of one second is too short for a whole screen on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 interface RenderOptions {
   /** Pass one to prepare the server or the device first, or to relaunch on the same storage. */

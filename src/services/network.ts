@@ -6,6 +6,6 @@ export type ConnectionType = 'offline' | 'wifi' | 'mobile';
 export interface NetworkMonitor {
   /** Queries the system, so the result is also current in a background task. */
   getConnectionType(): Promise<ConnectionType>;
-  /** Reports later changes. */
+  /** Reports changes. It may first report the current type. */
   subscribe(listener: (connectionType: ConnectionType) => void): Unsubscribe;
 }
