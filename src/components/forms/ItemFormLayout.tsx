@@ -2,12 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Icon, Notice, Screen, Text } from '@/components/base';
-import { useErrorMessage } from '@/hooks';
+import { Button, Icon, type IconName, Notice, Screen, Text } from '@/components/base';
+import { useConfirm, useErrorMessage } from '@/hooks';
 import type { ItemFormState } from '@/hooks/forms/useItemForm';
 import { createStyles } from '@/styles';
 
 import type { ItemFormContext } from './ItemDraftLoader';
+
+interface Hint {
+  icon: IconName;
+  message: string;
+}
 
 interface ItemFormLayoutProps<Fields> {
   context: ItemFormContext<Fields>;
@@ -17,6 +22,8 @@ interface ItemFormLayoutProps<Fields> {
   /** True once the user has tried to submit. */
   isSubmitted: boolean;
   hasFieldErrors: boolean;
+  /** Shown below the fields. */
+  hint?: Hint;
   onSubmit: () => void;
   children: ReactNode;
 }
@@ -28,13 +35,24 @@ export function ItemFormLayout<Fields>({
   eitAmount,
   isSubmitted,
   hasFieldErrors,
+  hint,
   onSubmit,
   children,
 }: ItemFormLayoutProps<Fields>) {
-  const { t } = useTranslation('queue');
+  const { t } = useTranslation(['queue', 'common']);
   const styles = useStyles();
+  const confirm = useConfirm();
   const getErrorMessage = useErrorMessage();
   const isIncomplete = isSubmitted && (hasFieldErrors || !photoUri || status !== 'ready');
+
+  async function confirmAndReset() {
+    const isConfirmed = await confirm({
+      title: t('form.discardDraft'),
+      confirmLabel: t('common:discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await resetForm();
+  }
 
   return (
     <Screen
@@ -71,17 +89,32 @@ export function ItemFormLayout<Fields>({
           <Text variant="caption" style={styles.draftText}>
             {t('form.draftRestored')}
           </Text>
-          <Button variant="link" size="small" label={t('form.startOver')} onPress={resetForm} />
+          <Button
+            variant="link"
+            size="small"
+            label={t('form.startOver')}
+            onPress={confirmAndReset}
+          />
         </View>
       )}
       {children}
-      <View style={styles.hint}>
-        <Icon name="cloud-check-outline" size={18} color="muted" />
-        <Text variant="caption" style={styles.hintText}>
-          {t('form.offlineHint')}
-        </Text>
+      <View style={styles.hints}>
+        {hint && <HintLine {...hint} />}
+        <HintLine icon="cloud-check-outline" message={t('form.offlineHint')} />
       </View>
     </Screen>
+  );
+}
+
+function HintLine({ icon, message }: Hint) {
+  const styles = useStyles();
+  return (
+    <View style={styles.hint}>
+      <Icon name={icon} size={18} color="muted" />
+      <Text variant="caption" style={styles.hintText}>
+        {message}
+      </Text>
+    </View>
   );
 }
 
@@ -96,13 +129,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.inset,
   },
   draftText: { flex: 1, minWidth: 120 },
-  hint: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    marginTop: 'auto',
-    marginBottom: -spacing.ms,
-  },
+  hints: { gap: spacing.xs, marginTop: 'auto', marginBottom: -spacing.ms },
+  hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   hintText: { flexShrink: 1 },
 }));

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { FieldError, Text } from '@/components/base';
+import { Card, FieldError, IconBadge, Text } from '@/components/base';
 import type { ItemFormContext } from '@/components/forms/ItemDraftLoader';
 import { ItemFormLayout } from '@/components/forms/ItemFormLayout';
 import { PhotoAndLocationFields } from '@/components/forms/PhotoAndLocationFields';
@@ -109,17 +109,23 @@ export function PlantForm({ context, fallbackCoordinate }: PlantFormProps) {
       />
       <View style={styles.field}>
         <Text variant="overline">{t('form.date')}</Text>
-        <DateField
-          value={plantedOn}
-          maximumDate={today}
-          language={language}
-          accessibilityLabel={t('form.date')}
-          onChange={(date) => setValue('plantedOn', date, { shouldValidate: true })}
-        />
+        <Card padding="ms" style={styles.dateCard}>
+          <IconBadge icon="calendar" tone="planting" shape="square" size={44} />
+          <DateField
+            value={plantedOn}
+            maximumDate={today}
+            language={language}
+            accessibilityLabel={t('form.date')}
+            onChange={(date) => setValue('plantedOn', date, { shouldValidate: true })}
+          />
+        </Card>
         <FieldError message={errors.plantedOn?.message} />
       </View>
     </ItemFormLayout>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ field: { gap: spacing.sm } }));
+const useStyles = createStyles(({ spacing }) => ({
+  field: { gap: spacing.sm },
+  dateCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.ms },
+}));

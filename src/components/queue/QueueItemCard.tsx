@@ -70,7 +70,9 @@ export function QueueItemCard({ item, now }: { item: QueueItem; now: number }) {
           )}
           <Text variant="button">{title}</Text>
           {isSent ? (
-            <Text variant="caption">{statusText}</Text>
+            <Text variant="caption">
+              {kindName} · {statusText}
+            </Text>
           ) : (
             <QueueItemStatusLine item={item} />
           )}

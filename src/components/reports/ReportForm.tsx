@@ -59,6 +59,8 @@ export function ReportForm({ context, fallbackCoordinate }: ReportFormProps) {
   const [type, note] = useWatch({ control, name: ['type', 'note'] });
   const itemForm = useItemForm(context, { type, note });
 
+  const emergencyHint = { icon: 'phone-alert-outline', message: t('form.emergency') } as const;
+
   const submitReport = handleSubmit((fields) =>
     itemForm.submitItem((location) => ({ kind: 'report', payload: { ...fields, ...location } })),
   );
@@ -71,6 +73,7 @@ export function ReportForm({ context, fallbackCoordinate }: ReportFormProps) {
       eitAmount={rewardRates?.report}
       isSubmitted={isSubmitted}
       hasFieldErrors={Object.keys(errors).length > 0}
+      hint={type === 'hazard' ? undefined : emergencyHint}
       onSubmit={submitReport}
     >
       <ReportTypeField
@@ -78,15 +81,8 @@ export function ReportForm({ context, fallbackCoordinate }: ReportFormProps) {
         error={errors.type?.message}
         onChange={(newType) => setValue('type', newType, { shouldValidate: true })}
       />
-      {type === 'ragweed' ? (
-        <RagweedAid />
-      ) : (
-        <Notice
-          tone={type === 'hazard' ? 'error' : 'neutral'}
-          icon="phone-alert-outline"
-          message={t('form.emergency')}
-        />
-      )}
+      {type === 'ragweed' && <RagweedAid />}
+      {type === 'hazard' && <Notice tone="error" {...emergencyHint} />}
       <PhotoAndLocationFields
         itemForm={itemForm}
         pinImageName={type ?? 'dumping'}

@@ -40,7 +40,9 @@ export function RecordingPanel({ state, onStart, onStop }: RecordingPanelProps) 
         <View style={[styles.button, isRecording && styles.stopButton]}>
           <Icon name={isRecording ? 'stop' : 'microphone'} size={34} color="onPrimary" />
         </View>
-        <Text variant="label">{buttonLabel}</Text>
+        <Text variant="label" align="center">
+          {buttonLabel}
+        </Text>
       </PressableScale>
       {problem && (
         <Text role="alert" variant="caption" color="error" align="center">

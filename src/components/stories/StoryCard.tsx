@@ -8,7 +8,7 @@ import { Card, IconButton, Tag, Text } from '@/components/base';
 import { FlagSheet } from '@/components/moderation/FlagSheet';
 import { QueueItemActions } from '@/components/queue/QueueItemActions';
 import { QueueItemStatusLine } from '@/components/queue/QueueItemStatusLine';
-import { type MenuAction, useActionMenu, useApiClient, useFormat } from '@/hooks';
+import { type MenuAction, useActionMenu, useApiClient, useFormat, useUserName } from '@/hooks';
 import { useConfirmedDeletion } from '@/hooks/useConfirmedDeletion';
 import type { QueueItemOfKind } from '@/queue';
 import { useServices } from '@/services';
@@ -27,7 +27,8 @@ export function StoryCard({ story }: { story: Story }) {
   const { formatRelativeTime } = useFormat();
   const [isFlagSheetVisible, setIsFlagSheetVisible] = useState(false);
   const { author, isOwn } = story;
-  const title = isOwn ? t('ownStory') : t('storyBy', { name: author.displayName });
+  const authorName = useUserName()(author);
+  const title = isOwn ? t('ownStory') : t('storyBy', { name: authorName });
 
   const deleteAction = useConfirmedDeletion({
     texts: t('delete', { returnObjects: true }),
@@ -44,7 +45,7 @@ export function StoryCard({ story }: { story: Story }) {
       <View style={styles.header}>
         <Avatar userId={author.id} size={AVATAR_SIZE} />
         <View style={styles.texts}>
-          <Text variant="button">{isOwn ? t('you') : author.displayName}</Text>
+          <Text variant="button">{isOwn ? t('you') : authorName}</Text>
           <Text variant="caption">{formatRelativeTime(story.createdAt)}</Text>
         </View>
         <IconButton
@@ -54,15 +55,12 @@ export function StoryCard({ story }: { story: Story }) {
           onPress={() => showActionMenu({ actions: [isOwn ? deleteAction : flagAction] })}
         />
       </View>
-      {story.isHidden ? (
-        <Tag tone="report" icon="eye-off-outline" label={t('hidden')} />
-      ) : (
-        <AudioPlayerBar
-          uri={`${config.apiUrl}/media/${story.audioKey}`}
-          durationSec={story.durationSec}
-          title={title}
-        />
-      )}
+      {story.isHidden && <Tag tone="report" icon="eye-off-outline" label={t('hidden')} />}
+      <AudioPlayerBar
+        uri={`${config.apiUrl}/media/${story.audioKey}`}
+        durationSec={story.durationSec}
+        title={title}
+      />
       <FlagSheet
         isVisible={isFlagSheetVisible}
         itemType="story"

@@ -1,10 +1,11 @@
 import { deleteAccountDrafts } from '@/drafts/draftStorage';
+import { deleteAccountResults } from '@/games/unsentResults';
 import { useSession } from '@/hooks';
 import { useServices } from '@/services';
 
 import { useUploadQueue } from './useUploadQueue';
 
-/** Returns a function that deletes the account's queue items, form drafts and their media. */
+/** Returns a function that deletes the account's queue items, drafts, media and game results. */
 export function useDeleteLocalAccountData(): () => Promise<void> {
   const services = useServices();
   const queue = useUploadQueue();
@@ -12,5 +13,6 @@ export function useDeleteLocalAccountData(): () => Promise<void> {
   return async () => {
     await queue.deleteAccountItems(userId);
     await deleteAccountDrafts(services, userId);
+    await deleteAccountResults(services.storage, userId);
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { useSession } from '@/hooks';
 import { type Playback, type PlaybackStatus, useServices } from '@/services';
 
 /** The playback that was started last. The device has one speaker, so this is module state. */
@@ -17,7 +18,8 @@ interface PlaybackControl {
 
 /** Loads `uri` on the first play, and pauses any other playback. */
 export function usePlayback(uri: string): PlaybackControl {
-  const { audioPlayer } = useServices();
+  const { audioPlayer, config } = useServices();
+  const { token } = useSession();
   const playbackRef = useRef<Playback | null>(null);
   const [status, setStatus] = useState<PlaybackStatus | null>(null);
 
@@ -35,7 +37,10 @@ export function usePlayback(uri: string): PlaybackControl {
     if (status?.state === 'playing') return playbackRef.current?.pause();
     if (status?.state === 'failed') releasePlayback();
     if (activePlayback !== playbackRef.current) pauseActivePlayback();
-    playbackRef.current ??= audioPlayer.createPlayback(uri, setStatus);
+    // The API serves a hidden story only to its author and to moderators.
+    const isApiUri = uri.startsWith(`${config.apiUrl}/`);
+    const headers = isApiUri ? { Authorization: `Bearer ${token}` } : undefined;
+    playbackRef.current ??= audioPlayer.createPlayback(uri, setStatus, headers);
     activePlayback = playbackRef.current;
     activePlayback.play();
   }

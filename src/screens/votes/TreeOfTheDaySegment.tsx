@@ -5,7 +5,7 @@ import { RefreshControl, ScrollView, View } from 'react-native';
 import { EmptyState, QueryState, SectionHeader, Skeleton, SkeletonList } from '@/components/base';
 import { CandidateRow } from '@/components/votes/CandidateRow';
 import { NoWinnerCard, WINNER_PICTURE_HEIGHT, WinnerCard } from '@/components/votes/WinnerCard';
-import { useFormat, usePullToRefresh } from '@/hooks';
+import { useFormat, usePullToRefresh, useRefetchOnFocus } from '@/hooks';
 import { useTreeOfTheDayQuery } from '@/hooks/votes/useVotes';
 import { createStyles, useTheme } from '@/styles';
 
@@ -17,6 +17,7 @@ export function TreeOfTheDaySegment() {
   const { formatTime } = useFormat();
   const query = useTreeOfTheDayQuery();
   const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
+  useRefetchOnFocus(query.refetch);
 
   return (
     <ScrollView
