@@ -2,7 +2,6 @@
 
 import os
 import secrets
-import socket
 import threading
 
 import httpx
@@ -21,6 +20,7 @@ from dev.databases import (
 )
 from dev.inbox import Inbox
 from dev.prerequisites import check_redis, prepare_postgresql
+from dev.processes import find_free_port
 from tests.support.accounts import create_account
 from tests.support.waiting import wait_until
 from treeward.config import get_settings
@@ -32,11 +32,6 @@ hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, 
 hypothesis_settings.load_profile("seeded")
 
 import_domain_modules("models")
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        return server_socket.getsockname()[1]
 
 
 def pytest_configure():

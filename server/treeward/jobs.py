@@ -16,7 +16,7 @@ REDIS_TIMEOUT_SECONDS = 0.5
 celery_app = Celery("treeward")
 
 
-@celery_app.add_defaults  # type: ignore[untyped-decorator]
+@celery_app.add_defaults
 def get_celery_settings() -> dict[str, object]:
     settings = get_settings()
     return {

@@ -101,3 +101,9 @@ def test_scheduled_refresh_lowers_the_slot_of_an_inactive_friend(ranger, other_r
         refresh_boost_slots()
 
     assert get_boost_pct(ranger) == 0
+
+
+def test_code_of_a_user_who_blocked_the_caller_is_refused(ranger, other_ranger):
+    other_ranger.put(f"/blocks/{ranger.id}").raise_for_status()
+
+    assert get_error(befriend(ranger, other_ranger)) == (403, "INVITE_CODE_REFUSED")

@@ -31,7 +31,7 @@ def build_scope_condition(scope: Scope, user: User) -> ColumnElement[bool]:
     has_name = User.display_name.is_not(None)
     if scope is Scope.WORLD:
         return has_name
-    area_id = getattr(user, AREA_COLUMNS[scope].key)
+    area_id: str | None = getattr(user, AREA_COLUMNS[scope].key)
     if area_id is None:
         raise ConflictError("HOME_AREA_REQUIRED", f"The {scope} leaderboard needs a home area.")
     return has_name & (AREA_COLUMNS[scope] == area_id)

@@ -1,7 +1,5 @@
-from functools import partial
 from typing import Annotated
 
-from anyio import from_thread
 from fastapi import APIRouter, Depends, Response, UploadFile
 from fastapi.responses import FileResponse
 
@@ -12,7 +10,7 @@ from treeward.media.models import Media, MediaKind
 from treeward.media.photos import MAX_PHOTO_BYTES
 from treeward.media.schemas import AudioUpload, MediaKey, PhotoUpload
 from treeward.media.service import get_visible_media_or_raise, store_media
-from treeward.media.storage import Variant, get_media_path, read_media_file, write_media_files
+from treeward.media.storage import Variant, get_media_path, read_media_file
 from treeward.rate_limits import enforce_rate_limit
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
@@ -30,8 +28,7 @@ def upload_media(
     file: UploadFile, user: CurrentUser, session: DatabaseSession
 ) -> PhotoUpload | AudioUpload:
     enforce_rate_limit(UPLOAD_LIMIT_PER_USER, "upload", str(user.id))
-    write_files = partial(from_thread.run, write_media_files)
-    media = store_media(session, user, file.file.read(), write_files)
+    media = store_media(session, user, file.file.read())
     if media.kind is MediaKind.AUDIO:
         return AudioUpload(audio_key=media.key)
     return PhotoUpload(photo_key=media.key)

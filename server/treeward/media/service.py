@@ -1,9 +1,9 @@
 import hashlib
 import secrets
-from collections.abc import Callable
 from datetime import timedelta
 from functools import partial
 
+from anyio import from_thread
 from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.orm import Session
 
@@ -13,16 +13,17 @@ from treeward.errors import InvalidInputError, NotFoundError
 from treeward.media import photos
 from treeward.media.audio import measure_audio_duration
 from treeward.media.models import Media, MediaKind
-from treeward.media.storage import Variant, delete_media_files
+from treeward.media.storage import Variant, delete_media_files, write_media_files
 from treeward.users.models import User
 
 UNATTACHED_MEDIA_LIFETIME = timedelta(days=7)
 
-FileWriter = Callable[[str, dict[Variant, bytes]], None]
 
+def store_media(session: Session, owner: User, content: bytes) -> Media:
+    """The same bytes from the same owner return the same media until it is attached.
 
-def store_media(session: Session, owner: User, content: bytes, write_files: FileWriter) -> Media:
-    """The same bytes from the same owner return the same media until it is attached."""
+    Call it from a request thread: the files are written on the event loop.
+    """
     content_hash = hashlib.sha256(content).hexdigest()
     acquire_advisory_lock(session, f"media:{owner.id}:{content_hash}")
     existing_media = session.scalar(
@@ -46,7 +47,7 @@ def store_media(session: Session, owner: User, content: bytes, write_files: File
             Variant.PHOTO: photos.encode_jpeg(image, photos.FULL_SIZE_PIXELS),
             Variant.THUMBNAIL: photos.encode_jpeg(image, photos.THUMBNAIL_SIZE_PIXELS),
         }
-    write_files(media.key, files)
+    from_thread.run(write_media_files, media.key, files)
     session.add(media)
     return media
 
