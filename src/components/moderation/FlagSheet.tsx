@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import type { FlagReason, ItemType, PublicUser } from '@/api/moderation';
 import { Button, OptionRow, Sheet, Text } from '@/components/base';
+import { useUserName } from '@/hooks';
 import { useConfirmedBlock } from '@/hooks/moderation/useBlocks';
 import { useFlagMutation } from '@/hooks/moderation/useFlagMutation';
-import { useUserName } from '@/hooks/moderation/useUserName';
 import { createStyles } from '@/styles';
 
 import { FLAG_REASON_ICONS, FLAG_REASONS_BY_ITEM_TYPE } from './flagReasons';

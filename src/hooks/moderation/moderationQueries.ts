@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   fetchDecisions,
@@ -20,11 +20,19 @@ export function useQueueCountsQuery() {
   return useQuery({ queryKey: moderationKeys.counts, queryFn: () => fetchQueueCounts(client) });
 }
 
+/** Each reload also reloads the counts, so that a section's count matches its list. */
 export function useQueueEntriesQuery(section: QueueSection) {
   const client = useApiClient();
+  const queryClient = useQueryClient();
   return useCursorListQuery({
     queryKey: moderationKeys.section(section),
-    fetchPage: (cursor) => fetchQueueEntries(client, section, cursor),
+    fetchPage: (cursor) => {
+      void queryClient.refetchQueries(
+        { queryKey: moderationKeys.counts },
+        { cancelRefetch: false },
+      );
+      return fetchQueueEntries(client, section, cursor);
+    },
   });
 }
 

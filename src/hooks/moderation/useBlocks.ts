@@ -2,9 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { blockUser, fetchBlockedUsers, type PublicUser, unblockUser } from '@/api/moderation';
-import { useApiClient, useConfirm, useCursorListQuery, useFeedback } from '@/hooks';
-
-import { useUserName } from './useUserName';
+import { useApiClient, useConfirm, useCursorListQuery, useFeedback, useUserName } from '@/hooks';
 
 export function useBlockedUsersQuery() {
   const client = useApiClient();

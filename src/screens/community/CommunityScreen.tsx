@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, SegmentedControl } from '@/components/base';
 import type { CommunitySegment, TabScreenProps } from '@/navigation/types';
+import { PostsSegment } from '@/screens/posts/PostsSegment';
 import { TreeOfTheDaySegment } from '@/screens/votes/TreeOfTheDaySegment';
 
 import { LeaderboardsSegment } from './LeaderboardsSegment';
@@ -15,6 +16,7 @@ interface Segment {
 
 const SEGMENTS: readonly [Segment, ...Segment[]] = [
   { name: 'treeOfTheDay', Content: TreeOfTheDaySegment },
+  { name: 'posts', Content: PostsSegment },
   { name: 'leaderboards', Content: LeaderboardsSegment },
   { name: 'rainforest', Content: RainforestSegment },
 ];

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import type { MediaFiles, MediaType } from '@/services/mediaFiles';
+
+import type { ApiClient } from './client';
+
+/** Allows a 1 MB file on a 100 kbit/s connection. */
+export const MEDIA_UPLOAD_TIMEOUT_MS = 120_000;
+
+// The local file is deleted on the strength of this reply, so its shape is checked.
+const mediaKeySchema = z.union([
+  z.object({ photoKey: z.string() }).transform(({ photoKey }) => photoKey),
+  z.object({ audioKey: z.string() }).transform(({ audioKey }) => audioKey),
+]);
+
+/** Sends a local file and resolves with its media key. */
+export async function uploadMediaFile(
+  client: ApiClient,
+  mediaFiles: MediaFiles,
+  uri: string,
+  mediaType: MediaType,
+): Promise<string> {
+  const form = new FormData();
+  await mediaFiles.appendToForm(form, 'file', uri, mediaType);
+  const response = await client.post('/media', form, { timeout: MEDIA_UPLOAD_TIMEOUT_MS });
+  return mediaKeySchema.parse(response.data);
+}
