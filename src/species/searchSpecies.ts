@@ -4,6 +4,7 @@ export type SpeciesLanguage = keyof Species['names'];
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const SEPARATORS = /[\s\-'’.×]+/g;
+const TYPED_HYBRID_SIGN = / x /g;
 
 export function normaliseSearchText(text: string): string {
   return text
@@ -12,6 +13,7 @@ export function normaliseSearchText(text: string): string {
     .toLowerCase()
     .replaceAll('ß', 'ss')
     .replace(SEPARATORS, ' ')
+    .replace(TYPED_HYBRID_SIGN, ' ')
     .trim();
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Gradient, Icon, type IconName, PressableScale, Text } from '@/components/base';
+import { useIsNarrow } from '@/hooks/map/useIsNarrow';
 import { createStyles, lightTheme, type Tone, tones } from '@/styles';
 
 const SCAN_BUTTON_SIZE = 84;
@@ -15,8 +16,13 @@ interface SideActionProps {
 
 function SideAction({ label, icon, tone, onPress }: SideActionProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
-    <PressableScale accessibilityLabel={label} onPress={onPress} style={styles.sideAction}>
+    <PressableScale
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={[styles.sideAction, isNarrow && styles.stacked]}
+    >
       <Icon name={icon} size={20} color={tones[tone].fill} />
       <Text
         variant="button"
@@ -62,7 +68,7 @@ export function MapActions({ onReport, onScan, onPlant }: MapActionsProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -80,9 +86,12 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     minHeight: 52,
     paddingHorizontal: 6,
     borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: isDark ? colors.darkGlassRim : colors.glass,
     backgroundColor: colors.glass,
     ...shadows.floating,
   },
+  stacked: { flexDirection: 'column', gap: 0, paddingVertical: spacing.xs },
   sideLabel: { flexShrink: 1 },
   scanRim: {
     width: SCAN_BUTTON_SIZE,

@@ -5,28 +5,28 @@ import { View } from 'react-native';
 import { EitCoin, Logo } from '@/components/art';
 import { IconButton, PressableScale, Text } from '@/components/base';
 import { useSession } from '@/hooks';
+import { useIsNarrow } from '@/hooks/map/useIsNarrow';
 import { usePendingCount } from '@/hooks/queue';
 import { createStyles, MIN_TARGET_SIZE } from '@/styles';
+
+const LOGO_SIZE = 32;
 
 export function MapTopBar() {
   const { t } = useTranslation(['map', 'common']);
   const navigation = useNavigation();
   const styles = useStyles();
   const balance = t('common:eitAmount', { amount: useSession().user.eitBalance });
+  const isNarrow = useIsNarrow();
   const pendingCount = usePendingCount();
 
   return (
     <View style={styles.bar}>
-      <Logo size={32} />
-      <Text
-        role="heading"
-        variant="section"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1}
-        style={styles.title}
-      >
-        {t('common:appName')}
-      </Text>
+      <View style={styles.brand}>
+        <Logo size={LOGO_SIZE} />
+        <Text role="heading" variant={isNarrow ? 'subtitle' : 'section'} maxFontSizeMultiplier={1}>
+          {t('common:appName')}
+        </Text>
+      </View>
       <PressableScale
         accessibilityLabel={t('balance', { balance })}
         onPress={() => navigation.navigate('Tabs', { screen: 'Me' })}
@@ -50,7 +50,7 @@ export function MapTopBar() {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -60,10 +60,21 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     paddingLeft: 10,
     paddingRight: spacing.sm,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: isDark ? colors.darkGlassRim : colors.glass,
     backgroundColor: colors.glass,
     ...shadows.floating,
   },
-  title: { flex: 1, marginLeft: spacing.xs },
+  // A name that does not fit beside the balance wraps out of view instead of being cut off.
+  brand: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    height: LOGO_SIZE,
+    overflow: 'hidden',
+  },
   balanceTarget: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
   balance: {
     flexDirection: 'row',

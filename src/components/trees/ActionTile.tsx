@@ -1,16 +1,10 @@
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName, PressableScale, Text } from '@/components/base';
 import { createStyles, useTheme } from '@/styles';
 
-/** At a font scale of 1. Tiles that do not fit wrap onto another row. */
-const TILE_WIDTH = 58;
-const WIDE_TILE_WIDTH = 94;
-
 interface ActionTileProps {
   label: string;
-  /** Defaults to `label`. */
-  accessibilityLabel?: string;
   icon: IconName;
   variant?: 'primary' | 'wide' | 'regular';
   isDisabled?: boolean;
@@ -18,9 +12,10 @@ interface ActionTileProps {
   onPress: () => void;
 }
 
+/** As wide as the longest word of its label, so that no language or font scale breaks a word. */
 export function ActionTile({
   label,
-  accessibilityLabel = label,
+
   icon,
   variant = 'regular',
   isDisabled = false,
@@ -29,21 +24,19 @@ export function ActionTile({
 }: ActionTileProps) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const isPrimary = variant === 'primary';
   const isWide = variant !== 'regular';
   const iconColor = isPrimary ? 'onPrimary' : 'primary';
-  const flexBasis = (isWide ? WIDE_TILE_WIDTH : TILE_WIDTH) * fontScale;
 
   return (
     <PressableScale
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[
         styles.tile,
-        { flexBasis },
+
         isWide && styles.wide,
         isPrimary && styles.primary,
         isDisabled && styles.disabled,
@@ -61,7 +54,7 @@ export function ActionTile({
         color={isPrimary ? 'onPrimary' : 'heading'}
         align="center"
       >
-        {label}
+        {label.replaceAll(' ', '\n')}
       </Text>
     </PressableScale>
   );
@@ -70,16 +63,17 @@ export function ActionTile({
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tile: {
     flexGrow: 1,
+    minWidth: 56,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  wide: { justifyContent: 'center' },
+  wide: { flexGrow: 3, justifyContent: 'center' },
   primary: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: 0.45 },
   icon: { height: 26, justifyContent: 'center' },

@@ -8,7 +8,7 @@ import { Scene, TreePortrait } from '@/components/art';
 import { IconButton, LightStatusBar, RemotePhoto, Text } from '@/components/base';
 import { useSpeciesCatalogue } from '@/hooks/species/useSpeciesCatalogue';
 import type { TreeView } from '@/hooks/trees/useTreeView';
-import { createStyles, MIN_TARGET_SIZE, spacing } from '@/styles';
+import { createStyles, MIN_TARGET_SIZE, spacing, useTheme } from '@/styles';
 
 const HERO_HEIGHT_FRACTION = 0.4;
 const HEADER_HEIGHT = MIN_TARGET_SIZE + 2 * spacing.sm;
@@ -30,11 +30,14 @@ export function TreeDetailLayout({ tree, name, onMenuPress, children }: TreeDeta
   const crownForm = useSpeciesCatalogue().getSpecies(tree.speciesTaxonId)?.crownForm ?? null;
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
   const solidHeaderOffset = heroHeight - spacing.lg - HEADER_HEIGHT - insets.top;
+  const { isDark } = useTheme();
+  // Only the portrait's pale sky under the light theme's dark status bar is legible without one.
+  const hasScrim = !isHeaderSolid && (isDark || Boolean(tree.photoUri ?? tree.photoKey));
   const buttonVariant = isHeaderSolid ? 'outline' : 'floating';
 
   return (
     <View style={styles.screen}>
-      {!isHeaderSolid && <LightStatusBar />}
+      {hasScrim && <LightStatusBar />}
       <View
         style={[
           styles.header,
@@ -42,7 +45,7 @@ export function TreeDetailLayout({ tree, name, onMenuPress, children }: TreeDeta
           { paddingTop: insets.top + spacing.sm },
         ]}
       >
-        {!isHeaderSolid && <View style={[styles.statusBarScrim, { height: insets.top }]} />}
+        {hasScrim && <View style={styles.statusBarScrim} />}
         <IconButton
           icon="arrow-left"
           variant={buttonVariant}
@@ -116,8 +119,9 @@ const useStyles = createStyles(({ colors, radii }) => ({
     top: 0,
     left: 0,
     right: 0,
-    backgroundColor: colors.scrim,
-    opacity: 0.6,
+    height: 1,
+    marginTop: -1,
+    boxShadow: `0 0 48px 40px ${colors.scrim}`,
   },
   headerTitle: { flex: 1 },
   portrait: { flex: 1, marginHorizontal: spacing.xl, marginBottom: 40 },

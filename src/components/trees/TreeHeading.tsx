@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, Tag, Text } from '@/components/base';
 import { getDistanceMetres } from '@/geo/coordinate';
@@ -12,9 +12,13 @@ import { createStyles } from '@/styles';
 /** Within this distance, a figure would mostly show GPS error. */
 const MIN_SHOWN_DISTANCE_METRES = 10;
 
+/** At a font scale of 1. With less room, the votes move below the name. */
+const MIN_TEXT_WIDTH = 190;
+
 export function TreeHeading({ tree, name }: { tree: TreeView; name: string }) {
   const { t } = useTranslation('trees');
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { formatDistance, formatPercent } = useFormat();
   const { userLocation } = useUserLocation(false);
   const species = useSpeciesCatalogue().getSpecies(tree.speciesTaxonId);
@@ -29,7 +33,7 @@ export function TreeHeading({ tree, name }: { tree: TreeView; name: string }) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <Text role="heading" variant="title">
           {name}
         </Text>
@@ -70,10 +74,10 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+
     gap: spacing.sm,
   },
-  texts: { flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
   tag: { marginTop: spacing.sm },
   votes: {
     flexDirection: 'row',

@@ -37,6 +37,8 @@ interface Reading {
   isExpired: boolean;
 }
 
+const EMPTY_READING: Reading = { fix: null, isExpired: false };
+
 function getReadingStatus({ fix, isExpired }: Reading): ItemLocationStatus {
   if (fix && fix.accuracyMetres > MAX_ACCURACY_METRES) return 'imprecise';
   if (isExpired) return 'unavailable';
@@ -53,7 +55,7 @@ export function useItemLocation({
   const { status: permission, requestPermission } = usePermission(locationProvider);
   const isForeground = useIsForeground();
   const [fixedLocation, setFixedLocation] = useState(initialLocation);
-  const [reading, setReading] = useState<Reading>({ fix: null, isExpired: false });
+  const [reading, setReading] = useState(EMPTY_READING);
   const readingStatus = getReadingStatus(reading);
 
   const needsFix = isEnabled && fixedLocation === null && (isTracking || readingStatus !== 'ready');
@@ -80,8 +82,13 @@ export function useItemLocation({
     };
   }, [clock, isWatching, locationProvider]);
 
-  // The user can walk on while the app is in the background.
-  if (isTracking && !isForeground && reading.fix) setReading({ fix: null, isExpired: false });
+  // The user can have walked on while the fix was kept or the app was in the background.
+  const isFollowing = isTracking && isForeground;
+  const [wasFollowing, setWasFollowing] = useState(isFollowing);
+  if (isFollowing !== wasFollowing) {
+    setWasFollowing(isFollowing);
+    if (isFollowing) setReading(EMPTY_READING);
+  }
 
   const setManualLocation = useCallback(({ lat, lng }: Coordinate) => {
     setFixedLocation({ lat, lng, accuracyMetres: null });
