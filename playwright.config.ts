@@ -6,7 +6,13 @@ import { defineConfig } from '@playwright/test';
 
 import { stack, usesDevelopmentStack } from './e2e/support/stack';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** In order of preference: the headless shell opens a page faster than the full browser. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Without a result, Playwright uses the browser of `npx playwright install chromium`. */
 function findChromium(): string | undefined {

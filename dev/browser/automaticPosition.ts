@@ -12,7 +12,8 @@ const STEP_METRES = 15;
 const MAX_CANDIDATE_COUNT = 40;
 
 export interface AutomaticPosition {
-  getPosition(): Coordinate;
+  /** Null during a move, so that a quick capture cannot take the previous position. */
+  getPosition(): Coordinate | null;
   /** Moves to a position near the town centre with no stored or queued tree close by. */
   moveToClearPosition(): Promise<void>;
 }
@@ -32,7 +33,7 @@ export function createAutomaticPosition(
   transport: Transport,
   tokenStore: TokenStore,
 ): AutomaticPosition {
-  let position: Coordinate = town.centre;
+  let position: Coordinate | null = town.centre;
   const visitedPositions: Coordinate[] = [];
 
   async function hasTreeNearby(candidate: Coordinate): Promise<boolean> {
@@ -58,7 +59,8 @@ export function createAutomaticPosition(
   return {
     getPosition: () => position,
     async moveToClearPosition() {
-      let candidate = position;
+      position = null;
+      let candidate = town.centre;
       for (let candidateIndex = 0; candidateIndex < MAX_CANDIDATE_COUNT; candidateIndex += 1) {
         candidate = getRandomPosition((2 + candidateIndex + 4 * Math.random()) * STEP_METRES);
         if (!(await hasTreeNearby(candidate))) break;

@@ -1,4 +1,4 @@
-import type { LinkSource, Services } from '@/services';
+import type { Services } from '@/services';
 import { networkTransport } from '@/services/networkTransport';
 
 import { createLocationStandIn } from '../device/locationStandIn';
@@ -13,19 +13,10 @@ import { browserAudioPlayer, createBrowserAudioRecorder } from './browserAudio';
 import { createBrowserCamera, createBrowserPhotoPicker } from './browserCamera';
 import { BrowserDateField } from './BrowserDateField';
 import { browserFileExporter } from './browserFileExporter';
+import { createBrowserLinks } from './browserLinks';
 import { loadBrowserMediaFiles } from './browserMediaFiles';
 import { browserStorage, browserTokenStore } from './browserStorage';
 import { previewConfig } from './previewConfig';
-
-/** The page's address is the link that launched the app. */
-function createLinkSource(device: SimulatedDevice): LinkSource {
-  const { href, origin, pathname } = window.location;
-  return {
-    prefixes: ['treeward://', previewConfig.publicUrl, origin],
-    getInitialURL: async () => (pathname === '/' ? null : href),
-    subscribe: device.links.subscribe,
-  };
-}
 
 export async function createBrowserServices(device: SimulatedDevice): Promise<Services> {
   const systemStandIns = createSystemStandIns(device);
@@ -48,7 +39,7 @@ export async function createBrowserServices(device: SimulatedDevice): Promise<Se
     datePicker: { DateField: BrowserDateField },
     fileExporter: browserFileExporter,
     idGenerator: { createId: () => crypto.randomUUID() },
-    links: createLinkSource(device),
+    links: createBrowserLinks(device),
     location: createLocationStandIn(device, systemStandIns.clock, automaticPosition.getPosition),
     mapRenderer: devMapRenderer,
     mediaFiles: await loadBrowserMediaFiles(),

@@ -10,12 +10,13 @@ const FIX_INTERVAL_MS = 1000;
 export function createLocationStandIn(
   device: SimulatedDevice,
   clock: Clock,
-  getAutomaticPosition: () => Coordinate,
+  getAutomaticPosition: () => Coordinate | null,
 ): LocationProvider {
   function getFix(): LocationFix | null {
     const { locationPermission, hasLocationSignal, position, accuracyMetres } = device.getState();
-    if (locationPermission !== 'granted' || !hasLocationSignal) return null;
-    return { ...(position ?? getAutomaticPosition()), accuracyMetres, timestamp: clock.now() };
+    const coordinate = position ?? getAutomaticPosition();
+    if (locationPermission !== 'granted' || !hasLocationSignal || !coordinate) return null;
+    return { ...coordinate, accuracyMetres, timestamp: clock.now() };
   }
 
   return {
