@@ -7,6 +7,7 @@ import { addAccountRoutes, createSession } from './routes/accountRoutes';
 import { addFieldRoutes } from './routes/fieldRoutes';
 import { addMapRoutes } from './routes/mapRoutes';
 import { addMediaRoutes } from './routes/mediaRoutes';
+import { addProgressRoutes } from './routes/progressRoutes';
 import { addRewardRoutes } from './routes/rewardRoutes';
 import { addTreeRoutes } from './routes/treeRoutes';
 import { createSocketHub, type SocketHub } from './socketHub';
@@ -24,6 +25,7 @@ export function createInMemoryServer(device: SimulatedDevice): InMemoryServer {
   const router = createRouter();
   addAccountRoutes(router, database, (code) => device.recordOutput('signInCode', code));
   addMediaRoutes(router, database);
+  addProgressRoutes(router, database);
   addRewardRoutes(router);
   addTreeRoutes(router, database);
   addFieldRoutes(router, database);

@@ -3,6 +3,7 @@ import { type Query, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 import type { Services } from '@/services';
+import { QUERY_CACHE_KEY } from '@/session/sessionStorage';
 
 import { isRefusal } from './errors';
 
@@ -32,10 +33,6 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function getQueryCacheKey(userId: string): string {
-  return `queryCache:${userId}`;
-}
-
 function shouldPersistQuery({ meta, state }: Query): boolean {
   return (
     meta?.isPersisted === true &&
@@ -48,11 +45,19 @@ function shouldPersistQuery({ meta, state }: Query): boolean {
 export function createPersistOptions(
   { storage, config }: Pick<Services, 'storage' | 'config'>,
   userId: string,
+  isSessionActive: () => boolean,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
+  // Writes are throttled, so the last one can run after sign-out has removed the cache.
+  const setItem = async (key: string, value: string) => {
+    if (isSessionActive()) await storage.setItem(key, value);
+  };
   return {
-    persister: createAsyncStoragePersister({ storage, key: getQueryCacheKey(userId) }),
+    persister: createAsyncStoragePersister({
+      storage: { getItem: storage.getItem, removeItem: storage.removeItem, setItem },
+      key: QUERY_CACHE_KEY,
+    }),
     maxAge: PERSISTED_MAX_AGE_MS,
-    buster: config.version,
+    buster: `${config.version}:${userId}`,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
   };
 }

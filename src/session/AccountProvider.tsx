@@ -13,16 +13,24 @@ import { saveCachedUser, type StoredSession } from './sessionStorage';
 
 interface AccountProviderProps {
   storedSession: StoredSession;
+  isActiveToken: (token: string) => boolean;
   endSession: (token: string) => Promise<void>;
   children: ReactNode;
 }
 
 /** Provides the API client, query cache and profile of one signed-in account. */
-export function AccountProvider({ storedSession, endSession, children }: AccountProviderProps) {
+export function AccountProvider({
+  storedSession,
+  isActiveToken,
+  endSession,
+  children,
+}: AccountProviderProps) {
   const services = useServices();
   const { token } = storedSession;
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(services, storedSession.user.id));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(services, storedSession.user.id, () => isActiveToken(token)),
+  );
   const [client] = useState(() =>
     createSessionClient(services, token, () => void endSession(token)),
   );

@@ -40,20 +40,27 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     [services, activateSession],
   );
 
+  const isActiveToken = useCallback((token: string) => token === activeTokenRef.current, []);
+
   const endSession = useCallback(
     async (token: string) => {
       // A late 401 for the previous account's token must not end the current session.
-      if (token !== activeTokenRef.current) return;
+      if (!isActiveToken(token)) return;
       activateSession(null);
       await clearSession(services);
     },
-    [services, activateSession],
+    [services, activateSession, isActiveToken],
   );
 
   if (session === undefined) return null;
   if (session) {
     return (
-      <AccountProvider key={session.token} storedSession={session} endSession={endSession}>
+      <AccountProvider
+        key={session.token}
+        storedSession={session}
+        isActiveToken={isActiveToken}
+        endSession={endSession}
+      >
         {children}
       </AccountProvider>
     );

@@ -10,6 +10,7 @@ export interface StoredSession {
 type SessionServices = Pick<Services, 'storage' | 'tokenStore'>;
 
 const USER_KEY = 'currentUser';
+export const QUERY_CACHE_KEY = 'queryCache';
 
 /** Reads the token and the cached profile. Rejects when the keychain is unreadable. */
 export async function loadStoredSession(services: SessionServices): Promise<StoredSession | null> {
@@ -35,4 +36,5 @@ export async function saveSession(
 export async function clearSession(services: SessionServices): Promise<void> {
   await services.tokenStore.clearToken();
   await services.storage.removeItem(USER_KEY);
+  await services.storage.removeItem(QUERY_CACHE_KEY);
 }

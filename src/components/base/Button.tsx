@@ -64,6 +64,7 @@ export function Button({
         variant={variant === 'link' ? 'label' : 'button'}
         color={labelColor}
         align="center"
+        maxFontSizeMultiplier={1.6}
         style={styles.label}
       >
         {label}
@@ -91,7 +92,13 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   ghost: {},
   link: { paddingHorizontal: 0 },
   danger: { backgroundColor: colors.errorTint },
-  floating: { backgroundColor: colors.glass, borderRadius: radii.round, ...shadows.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.glassRim,
+    backgroundColor: colors.glass,
+    borderRadius: radii.round,
+    ...shadows.floating,
+  },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));

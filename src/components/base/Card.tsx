@@ -71,5 +71,11 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
   },
   inset: { backgroundColor: colors.inset },
   deep: { backgroundColor: colors.deepGreen },
-  glass: { backgroundColor: colors.glass, borderRadius: radii.hero, ...shadows.floating },
+  glass: {
+    borderWidth: 1,
+    borderColor: colors.glassRim,
+    backgroundColor: colors.glass,
+    borderRadius: radii.hero,
+    ...shadows.floating,
+  },
 }));

@@ -47,7 +47,12 @@ export function Chip({
     >
       <View style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={isSelected ? 'onPrimary' : iconColor} />}
-        <Text variant="captionStrong" color={labelColor} numberOfLines={1}>
+        <Text
+          variant="captionStrong"
+          color={labelColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.6}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={labelColor} />}
@@ -94,9 +99,14 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  floating: { backgroundColor: colors.glass, borderColor: colors.glass, ...shadows.card },
+  floating: {
+    paddingHorizontal: 9,
+    backgroundColor: colors.glass,
+    borderColor: colors.glassRim,
+    ...shadows.card,
+  },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   row: { flexGrow: 0, flexShrink: 0 },
   fullWidth: { marginHorizontal: -spacing.md },
-  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  rowContent: { gap: 6, paddingHorizontal: spacing.md },
 }));

@@ -56,7 +56,12 @@ const useStyles = createStyles(({ colors, radii, shadows }) => ({
     borderRadius: radii.round,
   },
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border },
-  floating: { backgroundColor: colors.glass, ...shadows.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.glassRim,
+    backgroundColor: colors.glass,
+    ...shadows.floating,
+  },
   darkGlass: {
     backgroundColor: colors.darkGlass,
     borderWidth: 1,

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
-import { createStyles, MIN_TARGET_SIZE, useTheme } from '@/styles';
+import { createStyles, MIN_TARGET_SIZE, useHasLargeText, useTheme } from '@/styles';
 
 import { Card } from './Card';
 import { CountBadge } from './CountBadge';
@@ -37,26 +37,29 @@ export function ListRow({
 }: ListRowProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const valueText = value ? (
+    <Text variant="caption" style={!hasLargeText && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
-      {icon ? <Icon name={icon} color={isDestructive ? 'error' : 'primary'} /> : leading}
+      {icon && !hasLargeText && <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />}
+      {leading}
       <View style={styles.texts}>
         <Text variant={leading ? 'button' : 'body'} color={isDestructive ? 'error' : undefined}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {hasLargeText && valueText}
+        {hasLargeText && trailing ? <View style={styles.stackedTrailing}>{trailing}</View> : null}
       </View>
-      {value ? (
-        <Text variant="caption" align="right" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!hasLargeText && valueText}
       <CountBadge count={badgeCount} />
-      {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors.primary} />
-      ) : (
-        (trailing ?? (onPress && <Icon name="chevron-right" color="muted" />))
-      )}
+      {!hasLargeText && trailing}
+      {isLoading && <ActivityIndicator aria-hidden color={colors.primary} />}
+      {onPress && !trailing && !isLoading && <Icon name="chevron-right" color="muted" />}
     </>
   );
 
@@ -96,13 +99,14 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,
-    minHeight: MIN_TARGET_SIZE + spacing.xs,
+    minHeight: MIN_TARGET_SIZE,
     paddingVertical: 10,
     paddingLeft: spacing.md,
     paddingRight: spacing.ms,
   },
   pressed: { backgroundColor: colors.inset },
   texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '40%', textAlign: 'right' },
+  stackedTrailing: { alignSelf: 'flex-start', marginTop: spacing.xs },
   divider: { height: 1, marginHorizontal: spacing.md, backgroundColor: colors.border },
 }));

@@ -47,7 +47,6 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.ms,
-    minHeight: 60,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

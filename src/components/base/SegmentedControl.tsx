@@ -41,7 +41,12 @@ export function SegmentedControl<Value extends string>({
             ]}
           >
             {isSelected && <View style={isPill ? styles.pillIndicator : styles.underline} />}
-            <Text variant="captionStrong" color={isSelected ? 'primary' : 'muted'} align="center">
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'primary' : 'muted'}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </Text>
           </Pressable>
@@ -104,6 +109,6 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
     borderRadius: radii.round,
     backgroundColor: colors.primary,
   },
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginTop: -spacing.sm, marginBottom: spacing.xs },
   scrollerContent: { flexGrow: 1, paddingHorizontal: spacing.md },
 }));

@@ -1,7 +1,7 @@
 import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createStyles, MIN_TARGET_SIZE } from '@/styles';
+import { createStyles, MIN_TARGET_SIZE, useHasLargeText } from '@/styles';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,6 +20,7 @@ interface SwitchProps {
 /** A labelled row in which the label is part of the touch target. */
 export function Switch({ label, description, icon, value, onValueChange, style }: SwitchProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
@@ -32,7 +33,7 @@ export function Switch({ label, description, icon, value, onValueChange, style }
       onPress={() => onValueChange(!value)}
       style={[styles.row, style]}
     >
-      {icon && <Icon name={icon} color="primary" />}
+      {icon && !hasLargeText && <Icon name={icon} color="primary" />}
       <View style={styles.texts}>
         <Text>{label}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}

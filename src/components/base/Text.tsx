@@ -23,11 +23,14 @@ const DEFAULT_COLORS: Record<TextVariant, ColorName> = {
   overline: 'muted',
 };
 
-/** Large variants scale less, as the system's own titles do, so that one word still fits a line. */
+/** Running text doubles. Titles and labels scale less, so that one word still fits a line. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.3,
   section: 1.5,
+  subtitle: 1.75,
+  button: 1.75,
+  overline: 1.75,
 };
 
 export function Text({ variant = 'body', color, align, isItalic, style, ...textProps }: TextProps) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Card, QrCode, Text } from '@/components/base';
 import { useFeedback, useSession } from '@/hooks';
@@ -8,19 +8,23 @@ import { useShareLink } from '@/hooks/sharing/useShareLink';
 import { useServices } from '@/services';
 import { createStyles } from '@/styles';
 
+/** With less room beside the QR code, the code moves below the text. */
+const MIN_TEXT_WIDTH = 120;
+
 export function InviteCard() {
   const { t } = useTranslation(['friends', 'common']);
   const styles = useStyles();
   const { clipboard } = useServices();
   const { showError, showSuccess } = useFeedback();
   const { inviteCode } = useSession().user;
+  const { fontScale } = useWindowDimensions();
   const shareLink = useShareLink();
   const url = useBuildLink()('invite', inviteCode);
 
   return (
     <Card variant="deep" style={styles.card}>
       <View style={styles.top}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text variant="overline" color="onDeepMuted">
             {t('invite.title')}
           </Text>
@@ -69,7 +73,7 @@ export function InviteCard() {
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.md },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.ms },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },
 }));

@@ -24,11 +24,12 @@ export function OwnStanding({ leaderboard, formatScore }: OwnStandingProps) {
   function describeGap(ownScore: number): string {
     const entryAbove = findEntryAbove(leaderboard);
     if (!entryAbove) return t('leaderboards.leading');
-    const position = formatOrdinal(entryAbove.position);
+    const { position } = entryAbove;
+    const ordinal = formatOrdinal(position);
     const gap = entryAbove.score - ownScore;
     return gap === 0
-      ? t('leaderboards.level', { position })
-      : t('leaderboards.behind', { gap: formatScore(gap), position });
+      ? t('leaderboards.level', { position, ordinal })
+      : t('leaderboards.behind', { gap: formatScore(gap), position, ordinal });
   }
 
   return (

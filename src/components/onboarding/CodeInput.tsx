@@ -74,5 +74,11 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   invalid: { borderColor: colors.error, boxShadow: 'none' },
   caret: { width: 2, height: 26, backgroundColor: colors.primary },
   // iOS sends no touches to a view whose opacity is below 0.01.
-  input: { opacity: 0.02, color: 'transparent', fontSize: 16 },
+  input: {
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

@@ -65,7 +65,7 @@ function RankSummary({ progress, onPress }: { progress: Progress; onPress: () =>
     <>
       <View style={styles.top}>
         <PressableScale accessibilityLabel={t('showRanks')} onPress={onPress}>
-          <RankBadge rank={rank.id} size={isNarrow ? 88 : 118} />
+          <RankBadge rank={rank.id} size={isNarrow ? 88 : 110} />
         </PressableScale>
         <View style={styles.texts}>
           <Text variant="overline" color="onDeepMuted" maxFontSizeMultiplier={1.4}>

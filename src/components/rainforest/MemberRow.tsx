@@ -37,7 +37,7 @@ export function MemberRow({ member }: { member: RainforestMember }) {
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   weeks: {
-    minWidth: 76,
+    minWidth: 80,
     alignItems: 'center',
     paddingVertical: spacing.xs,
     paddingHorizontal: 6,

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { deleteAccount, fetchAccountExport } from '@/api/account';
-import { getQueryCacheKey } from '@/api/queryClient';
 import { getLastSeenAwardKey } from '@/feedback/unseenAwards';
 import { useApiClient, useFeedback, useSession } from '@/hooks';
 import { useDeleteLocalAccountData } from '@/hooks/queue';
@@ -42,7 +41,6 @@ export function useExportDataMutation() {
 export function useDeleteAccountMutation() {
   const { t } = useTranslation('settings');
   const client = useApiClient();
-  const queryClient = useQueryClient();
   const { user } = useSession();
   const { crashReporter, storage } = useServices();
   const { showError, showSuccess } = useFeedback();
@@ -52,11 +50,8 @@ export function useDeleteAccountMutation() {
     mutationFn: () => deleteAccount(client),
     onError: showError,
     onSuccess: async () => {
-      // Emptied first, so that a throttled write of the persister cannot store the data again.
-      queryClient.getQueryCache().clear();
       await Promise.all([
         deleteLocalAccountData(),
-        storage.removeItem(getQueryCacheKey(user.id)),
         storage.removeItem(getLastSeenAwardKey(user.id)),
       ]).catch(crashReporter.reportError);
       signOut.mutate();

@@ -44,4 +44,6 @@ export function LeaderboardsSegment() {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ chips: { marginVertical: spacing.sm } }));
+const useStyles = createStyles(({ spacing }) => ({
+  chips: { marginTop: spacing.xs, marginBottom: spacing.sm },
+}));

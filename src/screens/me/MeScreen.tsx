@@ -92,5 +92,5 @@ export function MeScreen({ navigation }: TabScreenProps<'Me'>) {
 const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   statusBarBackground: { backgroundColor: colors.deepGreen },
-  content: { gap: 10, paddingHorizontal: spacing.md, paddingBottom: spacing.ms },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.ms },
 }));

@@ -24,6 +24,7 @@ export const lightColors = {
   muted: '#56615A',
 
   glass: 'rgba(255, 255, 255, 0.92)',
+  glassRim: '#FFFFFF',
   darkGlass: 'rgba(18, 72, 32, 0.8)',
   darkGlassRim: 'rgba(255, 255, 255, 0.28)',
   scrim: 'rgba(13, 22, 16, 0.55)',
@@ -73,6 +74,7 @@ export const darkColors: Colors = {
   muted: '#A3B1A7',
 
   glass: 'rgba(24, 34, 27, 0.94)',
+  glassRim: '#425647',
   darkGlass: 'rgba(14, 42, 22, 0.86)',
   darkGlassRim: 'rgba(255, 255, 255, 0.22)',
   scrim: 'rgba(0, 0, 0, 0.65)',
