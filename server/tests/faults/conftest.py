@@ -35,7 +35,7 @@ def start_api(ranger):
 
 @pytest.fixture
 def hold_row_lock(session):
-    """Blocks the writers of a row, and yields a function that waits until one of them is blocked."""
+    """Blocks the writers of a row, and yields a function that waits for the first of them."""
 
     @contextmanager
     def hold(model, row_id):

@@ -27,6 +27,7 @@ EQUIVALENT_FILES = {
     "title": f"Tree register, 2027;;;;;\n\n{SEMICOLON_CSV}",
     "separator-hint": f"sep=;\n{SEMICOLON_CSV}",
     "padded-cells": CLEAN_CSV.replace(",", " , "),
+    "whole-numbers-with-point": CLEAN_CSV.replace("\n1,", "\n1.0,").replace("1950", "1950.0"),
     "zero-for-unknown": CLEAN_CSV.replace(",,", ",0,0"),
 }
 

@@ -43,8 +43,9 @@ def validate_source_name(source_name: str) -> str:
 def print_summary(report: ReadReport, changes: ChangeCounts, *, is_dry_run: bool) -> None:
     unchanged_count = report.tree_count - changes.new_count - changes.updated_count
     unmatched_count = report.unmatched_name_counts.total()
+    heading = "Dry run, nothing was written" if is_dry_run else "Imported"
     typer.echo(
-        f"{'Dry run, nothing was written' if is_dry_run else 'Imported'}: {changes.new_count:,} new, "
+        f"{heading}: {changes.new_count:,} new, "
         f"{changes.updated_count:,} updated, {unchanged_count:,} unchanged, "
         f"{report.bad_row_count:,} bad rows skipped."
     )

@@ -16,6 +16,7 @@ MISSING_VALUE_MARKERS = {"", "-", "–", "na", "n/a", "#n/a", "null", "none", "u
 
 NUMBER_PATTERN = re.compile(r"[+-]?([0-9]+([.,][0-9]*)?|[.,][0-9]+)([eE][+-]?[0-9]{1,2})?")
 THOUSANDS_PATTERN = re.compile(r"[1-9][.,][0-9]{3}")
+WHOLE_NUMBER_PATTERN = re.compile(r"^([0-9]+)[.,]0$")
 ROUNDED_ID_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+")
 
 
@@ -63,7 +64,8 @@ def read_source_id(row: SourceRow) -> str:
         raise create_row_error(row, Field.ID, "the ID is empty. See --id-column.")
     if ROUNDED_ID_PATTERN.fullmatch(source_id):
         raise create_row_error(row, Field.ID, f"a spreadsheet has rounded the ID to {source_id!r}.")
-    return source_id
+    # Some tools save the integer 12 as 12.0. Kept as it is, it would duplicate the tree.
+    return WHOLE_NUMBER_PATTERN.sub(r"\1", source_id)
 
 
 def read_position(row: SourceRow) -> tuple[float, float]:
