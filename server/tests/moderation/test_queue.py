@@ -1,4 +1,7 @@
+from unittest.mock import Mock
+
 import pytest
+from sqlalchemy import event
 
 from tests.support.community import (
     COLLECTION_PATHS,
@@ -9,6 +12,7 @@ from tests.support.community import (
     post_decision,
 )
 from tests.support.trees import DEGREES_PER_METRE
+from treeward.database import get_engine
 
 
 @pytest.mark.parametrize("item_type", COLLECTION_PATHS)
@@ -82,3 +86,18 @@ def test_counts_omit_the_moderators_own_items(ranger, other_ranger, moderator):
     counts = moderator.get("/moderation/counts").json()
 
     assert counts == {"flagged": 1, "duplicates": 1, "openReports": 1, "verifiedReports": 0}
+
+
+@pytest.mark.parametrize("section", ["flagged", "duplicates", "openReports"])
+def test_query_count_does_not_grow_with_the_entries(other_ranger, moderator, create_user, section):
+    def add_entries_and_count_queries(lat):
+        create_item(create_user(), "tree", lat=lat)
+        flag_item(other_ranger, create_item(create_user(), "tree", lat=lat))
+        flag_item(other_ranger, create_item(create_user(), "report"))
+        record_statement = Mock()
+        event.listen(get_engine(), "after_execute", record_statement)
+        list_queue_entries(moderator, section)
+        event.remove(get_engine(), "after_execute", record_statement)
+        return record_statement.call_count
+
+    assert add_entries_and_count_queries(48.3) == add_entries_and_count_queries(48.4)

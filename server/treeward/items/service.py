@@ -49,9 +49,11 @@ def find_item(
         with_for_update={"key_share": True} if for_update else None,
         populate_existing=for_update,
     )
-    if item is None and session.get(Tombstone, {"item_type": model.item_type, "item_id": item_id}):
+    if item is not None:
+        return item
+    if session.get(Tombstone, {"item_type": model.item_type, "item_id": item_id}) is not None:
         raise ItemRemovedError(model.item_type)
-    return item
+    return None
 
 
 def get_item_or_raise(

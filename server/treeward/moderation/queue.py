@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, exists, func, or_, select, tuple_
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session, aliased, joinedload
 
 from treeward.items.models import ItemType
-from treeward.moderation.entries import build_queue_entry
+from treeward.moderation.entries import build_queue_entries, get_target_key
 from treeward.moderation.models import DecisionAction, Flag
 from treeward.moderation.schemas import QueueCounts, QueueEntry, QueueSection
 from treeward.moderation.targets import USER_ITEM_MODELS, Target
@@ -68,6 +68,18 @@ def select_reports(moderator: User, status: ReportStatus) -> Select[Report]:
     )
 
 
+def load_flagged_targets(session: Session, flags: Sequence[Flag]) -> list[Target]:
+    item_ids = [flag.item_id for flag in flags]
+    trees = select(Tree).where(Tree.id.in_(item_ids)).options(joinedload(Tree.creator))
+    targets: list[Target] = list(session.scalars(trees))
+    for model in USER_ITEM_MODELS.values():
+        targets += session.scalars(select(model).where(model.id.in_(item_ids)))
+    targets_by_key = {get_target_key(target): target for target in targets}
+    # An author can have deleted an item since its flag was read.
+    keys = [(flag.item_type, flag.item_id) for flag in flags]
+    return [targets_by_key[key] for key in keys if key in targets_by_key]
+
+
 def fetch_targets(
     session: Session, moderator: User, section: QueueSection, cursor: str | None
 ) -> tuple[Sequence[Target], str | None]:
@@ -75,13 +87,10 @@ def fetch_targets(
         flags, next_cursor = fetch_page(
             session, select_first_flags(moderator), Flag.created_at, Flag.id, cursor
         )
-        targets: list[Target | None] = [
-            session.get(TARGET_MODELS[flag.item_type], flag.item_id) for flag in flags
-        ]
-        # An author can delete an item between the two queries.
-        return [target for target in targets if target is not None], next_cursor
+        return load_flagged_targets(session, flags), next_cursor
     if section is QueueSection.DUPLICATES:
-        return fetch_page(session, select_duplicates(moderator), Tree.created_at, Tree.id, cursor)
+        trees = select_duplicates(moderator).options(joinedload(Tree.creator))
+        return fetch_page(session, trees, Tree.created_at, Tree.id, cursor)
     reports = select_reports(moderator, SECTION_REPORT_STATUSES[section])
     return fetch_page(session, reports, Report.created_at, Report.id, cursor)
 
@@ -90,7 +99,7 @@ def fetch_queue_page(
     session: Session, moderator: User, section: QueueSection, cursor: str | None
 ) -> Page[QueueEntry]:
     targets, next_cursor = fetch_targets(session, moderator, section, cursor)
-    entries = [build_queue_entry(session, target, SECTION_ACTIONS[section]) for target in targets]
+    entries = build_queue_entries(session, targets, SECTION_ACTIONS[section])
     return Page(items=entries, next_cursor=next_cursor)
 
 

@@ -13,6 +13,8 @@ from treeward.geography import LocatedMixin
 from treeward.items.models import ItemType
 from treeward.users.models import User
 
+IS_UNCATALOGUED_SQL = "species_taxon_id IS NULL AND species_name IS NOT NULL AND status = 'active'"
+
 
 class TreeStatus(StrEnum):
     PENDING = "pending"
@@ -49,10 +51,7 @@ class Tree(LocatedMixin, Base):
             "source_name", "source_id", condition="source_id IS NOT NULL", unique=True
         ),
         create_partial_index("created_at", "id", condition="photo_key IS NOT NULL"),
-        create_partial_index(
-            "species_name",
-            condition="species_taxon_id IS NULL AND species_name IS NOT NULL AND status = 'active'",
-        ),
+        create_partial_index("species_name", condition=IS_UNCATALOGUED_SQL),
     )
 
     item_type: ClassVar[ItemType] = ItemType.TREE
