@@ -115,6 +115,42 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "point_tallies",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum(
+                "neighbourhood",
+                "city",
+                "country",
+                "world",
+                name="scope",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("area_id", sa.Text(), nullable=False),
+        sa.Column("rank_points", sa.Integer(), nullable=False),
+        sa.Column("user_count", sa.Integer(), nullable=False),
+        sa.Column("is_compacted", sa.Boolean(), server_default="false", nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_point_tallies")),
+    )
+    op.create_index(
+        "ix_point_tallies_not_compacted",
+        "point_tallies",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_compacted"),
+    )
+    op.create_index(
+        op.f("ix_point_tallies_scope_area_id_rank_points"),
+        "point_tallies",
+        ["scope", "area_id", "rank_points"],
+        unique=False,
+        postgresql_include=["user_count"],
+    )
+    op.create_table(
         "rewarded_photos",
         sa.Column("content_hash", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("content_hash", name=op.f("pk_rewarded_photos")),
@@ -1153,6 +1189,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sign_in_codes_email"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
     op.drop_table("rewarded_photos")
+    op.drop_index(
+        op.f("ix_point_tallies_scope_area_id_rank_points"),
+        table_name="point_tallies",
+        postgresql_include=["user_count"],
+    )
+    op.drop_index(
+        "ix_point_tallies_not_compacted",
+        table_name="point_tallies",
+        postgresql_where=sa.text("NOT is_compacted"),
+    )
+    op.drop_table("point_tallies")
     op.drop_index(op.f("ix_map_pins_type_species_taxon_id_lng_lat"), table_name="map_pins")
     op.drop_geospatial_index(
         "idx_map_pins_location",
