@@ -1,4 +1,4 @@
-/** `npm run dev` */
+/** `npm run dev`. `npm run dev -- --reset` first deletes the database and its media. */
 const os = require('node:os');
 
 const {
@@ -31,7 +31,9 @@ async function startDevelopmentStack() {
 
   requireServerPackages();
   await requireFreePorts({ ...stack.ports, metro: METRO_PORT });
-  const testLogins = runCommand(prepare, env, { isOutputCaptured: true });
+  const prepareCommand = process.argv.includes('--reset') ? `${prepare} --reset` : prepare;
+  console.log('Preparing the database ...');
+  const testLogins = runCommand(prepareCommand, env, { isOutputCaptured: true });
 
   startProcesses(
     {

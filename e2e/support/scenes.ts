@@ -32,7 +32,12 @@ interface SceneContext {
 type ArrangeScene = (context: SceneContext) => Promise<{ page: Page }>;
 
 async function captureScreenshot(page: Page, filePath: string): Promise<Buffer> {
-  await page.waitForFunction(() => Array.from(document.images).every((image) => image.complete));
+  await page.waitForFunction(() =>
+    // An image outside the viewport loads only once it is no longer lazy.
+    Array.from(document.images).every(
+      (image) => Object.assign(image, { loading: 'eager' }).complete,
+    ),
+  );
   await page.waitForTimeout(SETTLING_TIME_MS);
   return page.screenshot({ path: filePath });
 }
