@@ -37,8 +37,8 @@ export function createBrowserCamera(
     }));
 
     return (
-      <View style={style}>
-        <Image source={fixedPhotoUri ?? leafUri} alt="" style={StyleSheet.absoluteFill} />
+      <View style={style} aria-hidden>
+        <Image source={fixedPhotoUri ?? leafUri} style={StyleSheet.absoluteFill} />
       </View>
     );
   }
