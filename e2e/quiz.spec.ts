@@ -108,6 +108,20 @@ test('an EcoSchool lesson is failed, retaken and passed', async ({ openPhone }) 
   await expect(page.getByText('EcoSchool passed')).toBeVisible();
 });
 
+test('Back in the EcoSchool questions opens the previous question with its answer', async ({
+  openPhone,
+}) => {
+  const { page } = await openPhone({ path: '/school' });
+  await readLessonCards(page);
+  await page.getByRole('radio').last().click();
+  await page.getByRole('button', { name: 'Next' }).click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('Question 1 of 5')).toBeVisible();
+  await expect(page.getByRole('radio').last()).toBeChecked();
+});
+
 test('EcoSchool keeps the answers when their submission fails', async ({ openPhone }) => {
   const solutions = await fetchLessonSolutions(await createAccount());
   const { page, setDeviceState } = await openPhone({ path: '/school' });

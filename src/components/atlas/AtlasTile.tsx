@@ -61,8 +61,9 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   label: {
     alignSelf: 'stretch',
     marginVertical: 'auto',
-    paddingHorizontal: 1,
+    paddingHorizontal: 2,
     fontSize: 12,
+    letterSpacing: -0.2,
     lineHeight: 15,
   },
 }));

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { clamp, useReducedMotion } from 'react-native-reanimated';
 
 import type { DailyLesson } from '@/api/school';
 import { Button, Card, Screen, Tag, Text } from '@/components/base';
@@ -11,8 +11,10 @@ import { spacing } from '@/styles';
 import { LessonIllustration } from './LessonIllustration';
 import { StepProgress } from './StepProgress';
 
-const ILLUSTRATION_HEIGHT_SHARE = 0.32;
-const MAX_ILLUSTRATION_HEIGHT = 280;
+/** The window height that the header, a card's text and the footer need. */
+const RESERVED_HEIGHT = 490;
+const MIN_ILLUSTRATION_HEIGHT = 120;
+const MAX_ILLUSTRATION_HEIGHT = 350;
 
 interface LessonCardsPageProps {
   lesson: DailyLesson;
@@ -27,7 +29,11 @@ export function LessonCardsPage({ lesson, onFinish }: LessonCardsPageProps) {
   const pagerRef = useRef<ScrollView>(null);
   const [cardIndex, setCardIndex] = useState(0);
   const cardCount = lesson.cards.length;
-  const illustrationHeight = Math.min(MAX_ILLUSTRATION_HEIGHT, height * ILLUSTRATION_HEIGHT_SHARE);
+  const illustrationHeight = clamp(
+    height - RESERVED_HEIGHT,
+    MIN_ILLUSTRATION_HEIGHT,
+    MAX_ILLUSTRATION_HEIGHT,
+  );
 
   function showNextCard() {
     pagerRef.current?.scrollTo({ x: (cardIndex + 1) * width, animated: !isMotionReduced });

@@ -5,7 +5,9 @@ import { Picture } from '@/games/quiz/Picture';
 
 import { LESSON_ILLUSTRATIONS, type LessonIllustrationName } from './lessonIllustrations';
 
-// Shares of the illustration's height.
+/** Above this height only the sky grows, so that both ground pictures fit the width. */
+const MAX_PICTURE_AREA_HEIGHT = 300;
+// Shares of the picture area's height.
 const MAIN_SIZE = 0.68;
 const COMPANION_SIZE = 0.34;
 const SKY_SIZE = 0.27;
@@ -17,12 +19,17 @@ interface LessonIllustrationProps {
 
 export function LessonIllustration({ name, height }: LessonIllustrationProps) {
   const { main, companion, sky } = LESSON_ILLUSTRATIONS[name];
+  const areaHeight = Math.min(height, MAX_PICTURE_AREA_HEIGHT);
   return (
     <MeadowScene style={{ height }}>
-      {sky !== undefined && <Picture source={sky} size={height * SKY_SIZE} style={styles.sky} />}
+      {sky !== undefined && (
+        <Picture source={sky} size={areaHeight * SKY_SIZE} style={styles.sky} />
+      )}
       <View style={styles.ground}>
-        <Picture source={main} size={height * MAIN_SIZE} />
-        {companion !== undefined && <Picture source={companion} size={height * COMPANION_SIZE} />}
+        <Picture source={main} size={areaHeight * MAIN_SIZE} />
+        {companion !== undefined && (
+          <Picture source={companion} size={areaHeight * COMPANION_SIZE} />
+        )}
       </View>
     </MeadowScene>
   );

@@ -1,16 +1,19 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { DailyLesson } from '@/api/school';
 import { Button, Card, OptionRow, Screen, Text } from '@/components/base';
+import { useIsCompact } from '@/games/quiz/layout';
 import { useLanguage } from '@/hooks';
 import { spacing } from '@/styles';
 
 import { LessonIllustration } from './LessonIllustration';
 import { StepProgress } from './StepProgress';
 
-const ILLUSTRATION_HEIGHT_SHARE = 0.2;
+const ILLUSTRATION_HEIGHT_SHARE = 0.22;
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface LessonQuestionsPageProps {
   lesson: DailyLesson;
@@ -23,6 +26,8 @@ export function LessonQuestionsPage(props: LessonQuestionsPageProps) {
   const { lesson, isSubmitting, onSubmit, onShowCards } = props;
   const { t } = useTranslation('school');
   const language = useLanguage();
+  const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const { height } = useWindowDimensions();
   const [questionIndex, setQuestionIndex] = useState(0);
   // It has no gaps, because a question must be answered before the next one opens.
@@ -31,6 +36,14 @@ export function LessonQuestionsPage(props: LessonQuestionsPageProps) {
   const question = lesson.questions[questionIndex];
   const card = lesson.cards[questionIndex];
   const selectedIndex = optionIndices[questionIndex];
+
+  // Every way of going back leads to the previous page, so the answers are not lost by accident.
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
+    else if (questionIndex > 0) setQuestionIndex(questionIndex - 1);
+    else onShowCards();
+  });
+
   if (!question) return null;
 
   function selectOption(optionIndex: number) {
@@ -46,8 +59,9 @@ export function LessonQuestionsPage(props: LessonQuestionsPageProps) {
 
   return (
     <Screen
+      // Each question starts scrolled to the top.
+      key={questionIndex}
       title={t('title')}
-      onLeadingPress={questionIndex > 0 ? () => setQuestionIndex(questionIndex - 1) : onShowCards}
       footer={
         <Button
           {...footerAction}
@@ -61,7 +75,7 @@ export function LessonQuestionsPage(props: LessonQuestionsPageProps) {
         stepIndex={questionIndex}
         stepCount={questionCount}
       />
-      {card && (
+      {card && !isCompact && (
         <Card padding="none">
           <LessonIllustration
             name={card.illustration}

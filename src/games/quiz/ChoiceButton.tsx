@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, {
+  Easing,
   useAnimatedStyle,
   useSharedValue,
   withSequence,
@@ -26,7 +27,8 @@ interface ChoiceButtonProps {
 }
 
 function animateThrough(offsets: number[], stepDurationMs: number) {
-  return withSequence(...offsets.map((offset) => withTiming(offset, { duration: stepDurationMs })));
+  const timing = { duration: stepDurationMs, easing: Easing.inOut(Easing.sin) };
+  return withSequence(...offsets.map((offset) => withTiming(offset, timing)));
 }
 
 /** A tile that fills its share of a row. It hops when it is right and shakes when it is wrong. */

@@ -93,7 +93,7 @@ export function SizeGame(props: GameViewProps<'size'>) {
             round={round}
             estimateMm={estimateMm}
             isRevealed={isRevealed}
-            hasEstimate={answer !== null}
+            isEstimateWrong={run.outcome === 'wrong'}
           />
         </Concealable>
         <RoundProgress progress={run} style={styles.progress} />

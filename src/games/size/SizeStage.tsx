@@ -30,12 +30,12 @@ interface SizeStageProps {
   round: SizeRound;
   estimateMm: number;
   isRevealed: boolean;
-  /** Outlines the estimate during the reveal. False after a timeout without an estimate. */
-  hasEstimate: boolean;
+  /** Outlines the estimate around or inside the true size. */
+  isEstimateWrong: boolean;
 }
 
 /** Draws the subject and the reference to one scale. Remount it for each round. */
-export function SizeStage({ round, estimateMm, isRevealed, hasEstimate }: SizeStageProps) {
+export function SizeStage({ round, estimateMm, isRevealed, isEstimateWrong }: SizeStageProps) {
   const { t } = useTranslation('quiz');
   const styles = useStyles();
   const { width, height, onLayout } = useLayoutSize();
@@ -66,7 +66,7 @@ export function SizeStage({ round, estimateMm, isRevealed, hasEstimate }: SizeSt
   }, [fitMm, isRevealed, subjectSizeMm, targetFitMm, targetSizeMm]);
 
   const scale = useDerivedValue(() => getFittingScale(layout, fitMm.get()));
-  const outlineSizeMm = isRevealed && hasEstimate ? estimateMm : 0;
+  const outlineSizeMm = isEstimateWrong ? estimateMm : 0;
   const referenceStyle = useAnimatedStyle(() => scaleSize(layout.referenceMm, scale.get()));
   const subjectStyle = useAnimatedStyle(() =>
     scaleSize(layout.subjectProportions, subjectSizeMm.get() * scale.get()),
