@@ -59,7 +59,8 @@ TEXTS = {
     "challenge.expired.title": ("This challenge is over", "Diese Herausforderung ist vorbei"),
     "challenge.expired.description": (
         "Challenges last seven days, and this one has expired. Ask your friend for a new link.",
-        "Herausforderungen gelten sieben Tage, und diese ist abgelaufen. Bitte um einen neuen Link.",
+        "Herausforderungen gelten sieben Tage, und diese ist abgelaufen. "
+        "Bitte um einen neuen Link.",
     ),
     "deleted.title": ("This was deleted", "Das wurde gelöscht"),
     "deleted.description": (

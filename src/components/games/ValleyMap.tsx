@@ -19,8 +19,10 @@ const STOP_POSITIONS: Record<GameId, { x: number; y: number }> = {
   leaf: { x: 94, y: 440 },
   size: { x: 282, y: 540 },
 };
-const STOP_WIDTH = 180;
+const STOP_WIDTH = 188;
 const MEDALLION_SIZE = 84;
+/** A larger sign would cover the next stop. */
+const MAX_SIGN_FONT_SCALE = 1.2;
 
 interface ValleyMapProps {
   width: number;
@@ -72,7 +74,7 @@ export function ValleyMap({ width, games, isLoading, onOpenGame }: ValleyMapProp
               <GameMascot game={game} size={medallionSize * 0.7} />
             </View>
             <View style={styles.sign}>
-              <Text variant="button" align="center" maxFontSizeMultiplier={1.3}>
+              <Text variant="button" align="center" maxFontSizeMultiplier={MAX_SIGN_FONT_SCALE}>
                 {name}
               </Text>
               {games && (
@@ -80,7 +82,7 @@ export function ValleyMap({ width, games, isLoading, onOpenGame }: ValleyMapProp
                   variant={bestScore === null ? 'captionStrong' : 'caption'}
                   color={bestScore === null ? 'primary' : 'muted'}
                   align="center"
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={MAX_SIGN_FONT_SCALE}
                 >
                   {status}
                 </Text>
@@ -110,7 +112,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
   },
   sign: {
     alignItems: 'center',
-    minWidth: '76%',
+    minWidth: '72%',
     marginTop: -6,
     paddingVertical: 6,
     paddingHorizontal: spacing.sm,

@@ -63,6 +63,7 @@ export function FlightGame(props: GameViewProps<'flight'>) {
           accessibilityLabel={t('flight.flap')}
           onAccessibilityTap={requestFlap}
           collapsable={false}
+          testID="flap"
           style={StyleSheet.absoluteFill}
         />
       </GestureDetector>

@@ -30,7 +30,12 @@ export const FlightWorld = memo(function FlightWorld({
       onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
     >
       {layout && scale > 0 && (
-        <View style={[styles.world, { width: layout.width / scale, transform: [{ scale }] }]}>
+        <View
+          style={[
+            styles.world,
+            { width: Math.ceil(layout.width / scale) + 1, transform: [{ scale }] },
+          ]}
+        >
           <FlightBackground loop={loop} />
           <FlightTrack loop={loop} route={route} />
           <FlightGround loop={loop} />

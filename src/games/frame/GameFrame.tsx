@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { type Ref, useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,8 @@ import { GameView } from './GameView';
 import type { Challenge, GameHaptic, GameId, GamePlay, GameViewProps, StartedRun } from './types';
 
 const PAUSE_KEYS = ['Escape', 'p'];
+/** `inert` also takes the covered game out of a browser's keyboard focus order. */
+const COVERED_VIEW_PROPS = { 'aria-hidden': true, inert: true };
 
 export interface GameFrameHandle {
   pause: () => void;
@@ -70,8 +73,9 @@ export function GameFrame(props: GameFrameProps) {
   });
 
   return (
-    <View style={styles.frame}>
-      <View aria-hidden={isPaused} style={styles.frame}>
+    <View testID={`game-${phase}`} style={styles.frame}>
+      {isForeground && <StatusBar style={isPaused ? 'light' : 'dark'} />}
+      <View {...(isPaused && COVERED_VIEW_PROPS)} style={styles.frame}>
         <ThemeOverride value={lightTheme}>
           <GameView
             setup={run.setup}

@@ -18,7 +18,7 @@ import type { GameId } from './types';
 
 const MASCOT_SIZE_RANGE = { min: 64, max: 130 };
 /** The screen height that the text, the sheet and the footer need; the mascot gets half the rest. */
-const RESERVED_HEIGHT = 470;
+const RESERVED_HEIGHT = 530;
 const SHEET_OVERLAP = 40;
 const CELEBRATION_SPRING = { duration: 900, dampingRatio: 0.55 };
 
@@ -56,27 +56,36 @@ export function GameStage(props: GameStageProps) {
   return (
     <View style={styles.screen}>
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-        <View style={[styles.header, { paddingTop: insets.top + spacing.ms }]}>
+        <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
             <Stage width="100%" height="100%" />
-            <Animated.View style={[StyleSheet.absoluteFill, celebrationStyle]}>
-              <Confetti width="100%" height="100%" />
-            </Animated.View>
           </View>
           <View style={styles.titles}>
-            <Text variant="overline" color="onDeepMuted" align="center" style={styles.overline}>
-              {overline}
-            </Text>
+            <View style={styles.overline}>
+              <Text
+                variant="overline"
+                color="onDeepMuted"
+                align="center"
+                maxFontSizeMultiplier={1.4}
+              >
+                {overline}
+              </Text>
+            </View>
             <Text role="heading" variant="title" color="onDeep" align="center">
               {title}
             </Text>
           </View>
-          <View style={{ marginTop: mascotSize * 0.3 }}>
-            <GameMascot game={game} size={mascotSize} />
-            <Animated.View style={[StyleSheet.absoluteFill, celebrationStyle]}>
-              <FluentEmoji icon={crownIcon} size={mascotSize * 0.38} style={styles.crown} />
-              <FluentEmoji icon={trophyIcon} size={mascotSize * 0.45} style={styles.trophy} />
+          <View aria-hidden style={[styles.scene, { paddingTop: mascotSize * 0.3 }]}>
+            <Animated.View style={[styles.confetti, celebrationStyle]}>
+              <Confetti width="100%" height="100%" />
             </Animated.View>
+            <View>
+              <GameMascot game={game} size={mascotSize} />
+              <Animated.View style={[StyleSheet.absoluteFill, celebrationStyle]}>
+                <FluentEmoji icon={crownIcon} size={mascotSize * 0.38} style={styles.crown} />
+                <FluentEmoji icon={trophyIcon} size={mascotSize * 0.45} style={styles.trophy} />
+              </Animated.View>
+            </View>
           </View>
         </View>
         <View style={styles.sheet}>{children}</View>
@@ -107,7 +116,15 @@ const useStyles = createStyles(({ colors, radii }) => ({
     backgroundColor: colors.deepGreen,
   },
   titles: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
-  overline: { paddingHorizontal: MIN_TARGET_SIZE + spacing.xs, paddingVertical: 2 },
+  // As tall as the close button beside it, so that the title can use the full width.
+  overline: {
+    justifyContent: 'flex-end',
+    minHeight: MIN_TARGET_SIZE,
+    paddingBottom: 2,
+    paddingHorizontal: MIN_TARGET_SIZE + spacing.xs,
+  },
+  scene: { alignSelf: 'stretch', alignItems: 'center' },
+  confetti: { ...StyleSheet.absoluteFill, bottom: '12%' },
   crown: { position: 'absolute', top: '-20%', left: '34%', transform: [{ rotate: '12deg' }] },
   trophy: { position: 'absolute', bottom: 0, left: '104%' },
   sheet: {

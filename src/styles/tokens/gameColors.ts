@@ -4,5 +4,5 @@ export const gameColors = {
   waste: '#FFEFC2',
   leaf: '#E4F4CF',
   size: '#E9E2F7',
-  nightShade: 'rgba(8, 22, 40, 0.66)',
+  nightShade: 'rgba(6, 22, 62, 0.62)',
 };
