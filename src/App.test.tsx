@@ -1,6 +1,6 @@
 import { createTestEnvironment } from '@test/createTestEnvironment';
 import { renderApp, renderWithProviders } from '@test/render';
-import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { Text } from '@/components/base';
 import { ErrorBoundary } from '@/components/base/ErrorBoundary';
@@ -12,7 +12,8 @@ type Environment = ReturnType<typeof createTestEnvironment>;
 const RETURNING_USER = buildProfile();
 
 async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
 }
 
 function renderSignedOut(path?: string) {

@@ -1,6 +1,9 @@
 import type { ApiClient } from './client';
 import type { Schemas } from './types';
 
+/** Short, since sign-out waits for the request and proceeds whatever its result. */
+const REVOCATION_TIMEOUT_MS = 3000;
+
 /** `language` is the language of the e-mail. */
 export async function requestSignInCode(
   client: ApiClient,
@@ -20,5 +23,5 @@ export async function verifySignInCode(
 }
 
 export async function revokeSession(client: ApiClient): Promise<void> {
-  await client.post('/auth/sign-out');
+  await client.post('/auth/sign-out', undefined, { timeout: REVOCATION_TIMEOUT_MS });
 }

@@ -7,6 +7,7 @@ export { useIsOnline } from './useIsOnline';
 export { useNow } from './useNow';
 export { usePullToRefresh } from './usePullToRefresh';
 export { useRefetchOnFocus } from './useRefetchOnFocus';
+export { useScanAction } from './useScanAction';
 export { useApiClient, useSession } from './useSession';
 export { useSettings } from './useSettings';
 export { useUserName } from './useUserName';

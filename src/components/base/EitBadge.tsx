@@ -12,7 +12,7 @@ export function EitBadge({ amount }: { amount: number }) {
   return (
     <View style={styles.badge}>
       <EitCoin size={18} />
-      <Text variant="small" color="rewardOnDeep">
+      <Text variant="small" color="rewardOnDeep" maxFontSizeMultiplier={1.2}>
         {t('eitGain', { amount })}
       </Text>
     </View>

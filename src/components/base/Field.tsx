@@ -1,5 +1,5 @@
 import { type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, useTheme } from '@/styles';
 import { countCodePoints } from '@/utils/countCodePoints';
@@ -21,6 +21,8 @@ export interface FieldProps extends TextInputProps {
   maxCharacters?: number;
 }
 
+const MULTILINE_MIN_HEIGHT = 84;
+
 export function Field({
   label,
   isLabelHidden = false,
@@ -36,6 +38,10 @@ export function Field({
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const sizeStyle = inputProps.multiline
+    ? [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * fontScale }]
+    : styles.singleLine;
   const characterCount = countCodePoints(inputProps.value);
   const isTooLong = maxCharacters !== undefined && characterCount > maxCharacters;
 
@@ -62,7 +68,7 @@ export function Field({
           selectionColor={colors.secondary}
           maxFontSizeMultiplier={2}
           {...inputProps}
-          style={[styles.input, inputProps.multiline ? styles.multiline : styles.singleLine, style]}
+          style={[styles.input, sizeStyle, style]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -114,6 +120,6 @@ const useStyles = createStyles(({ colors, radii, spacing, typography }) => ({
     outlineWidth: 0,
   },
   singleLine: { flex: 1, minWidth: 0, minHeight: 50 },
-  multiline: { minHeight: 84, lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
+  multiline: { lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
   multilineCounter: { alignSelf: 'flex-end', paddingBottom: spacing.sm },
 }));

@@ -14,7 +14,7 @@ interface GradientProps {
   direction?: keyof typeof END_POINTS;
 }
 
-/** Fills its parent, behind later siblings. The parent clips it with `overflow: 'hidden'`. */
+/** Fills its parent: make it the first child. The parent clips it with `overflow: 'hidden'`. */
 export function Gradient({ colors, direction = 'vertical' }: GradientProps) {
   const gradientId = useId();
   return (
@@ -34,5 +34,5 @@ export function Gradient({ colors, direction = 'vertical' }: GradientProps) {
 }
 
 const styles = StyleSheet.create({
-  fill: { position: 'absolute', inset: 0, zIndex: -1, pointerEvents: 'none' },
+  fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, type Tone, tones, useTheme } from '@/styles';
+import { createStyles, type Tone, tones, useHasLargeText, useTheme } from '@/styles';
 
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
@@ -38,19 +38,27 @@ export function OptionRow({
 }: OptionRowProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { fill, tint, text } = tones[tone];
+  const selectedStyle = {
+    borderColor: colors[fill],
+    backgroundColor: colors[tint],
+    boxShadow: `inset 0 0 0 1px ${colors[fill]}`,
+  };
+  const picture = icon ? (
+    <IconBadge icon={icon} tone={tone} shape="square" isFilled={isSelected} />
+  ) : (
+    leading
+  );
   return (
     <PressableScale
       role="radio"
       aria-checked={isSelected}
       accessibilityLabel={[title, description, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
-      style={[
-        styles.row,
-        isSelected && { borderColor: colors[fill], backgroundColor: colors[tint] },
-      ]}
+      style={[styles.row, isSelected && selectedStyle]}
     >
-      {icon ? <IconBadge icon={icon} tone={tone} shape="square" isFilled={isSelected} /> : leading}
+      {!hasLargeText && picture}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="button" style={styles.texts}>
@@ -86,7 +94,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     minHeight: 56,
     paddingVertical: 9,
     paddingHorizontal: spacing.ms,
-    borderWidth: 1.5,
+    borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.row,
     backgroundColor: colors.surface,

@@ -21,6 +21,8 @@ interface PagedListProps<Item> extends Pick<
   empty: ReactNode;
   /** Scrolls with the items, and is shown in every state. */
   header?: ReactElement;
+  /** Called on pull to refresh, as well as refetching `query`. */
+  refetchHeader?: () => Promise<unknown>;
   skeleton?: ReactNode;
   /** Space after the last item, such as for a floating button. */
   bottomInset?: number;
@@ -37,6 +39,7 @@ export function PagedList<Item>({
   query,
   empty,
   header,
+  refetchHeader,
   skeleton,
   bottomInset = 0,
   isGrouped = false,
@@ -45,7 +48,9 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
+  const { isRefreshing, onRefresh } = usePullToRefresh(() =>
+    Promise.all([query.refetch(), refetchHeader?.()]),
+  );
   const loadNextPage = () => {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   };

@@ -13,6 +13,7 @@ interface RemotePhotoProps {
   /** A local file or a full URL. Takes precedence over `photoKey`. */
   uri?: string | null;
   isThumbnail?: boolean;
+  contentFit?: 'cover' | 'contain';
   /** Omit it when text beside the photo says the same. */
   accessibilityLabel?: string;
   /** Shown when there is no photo or it fails to load. */
@@ -25,6 +26,7 @@ export function RemotePhoto({
   photoKey,
   uri,
   isThumbnail = false,
+  contentFit = 'cover',
   accessibilityLabel,
   fallback = <Icon name="image-off-outline" size={28} color="muted" />,
   onLoadEnd,
@@ -52,7 +54,7 @@ export function RemotePhoto({
         <Image
           source={source}
           recyclingKey={sourceUri}
-          contentFit="cover"
+          contentFit={contentFit}
           transition={150}
           accessible={accessibilityLabel !== undefined}
           accessibilityLabel={accessibilityLabel ?? ''}

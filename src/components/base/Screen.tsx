@@ -24,6 +24,7 @@ export function Screen({
   isTab = false,
   leading = isTab ? 'none' : 'back',
   onLeadingPress,
+  detail,
   headerRight,
   footer,
   isScrollable = true,
@@ -35,16 +36,17 @@ export function Screen({
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const hasBottom = Boolean(footer) || bottomInset > 0;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View
-        style={[styles.fill, { marginTop: insets.top, marginBottom: isTab ? 0 : insets.bottom }]}
-      >
+      <View style={[styles.fill, { marginTop: insets.top }]}>
         {title !== undefined && (
           <ScreenHeader
             title={title}
             leading={leading}
             onLeadingPress={onLeadingPress}
+            detail={detail}
             headerRight={headerRight}
           />
         )}
@@ -67,7 +69,9 @@ export function Screen({
         ) : (
           <View style={[styles.fill, hasPadding && styles.padded]}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <View style={[styles.bottom, { paddingBottom: bottomInset }, hasBottom && styles.fade]}>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -78,10 +82,13 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.md },
   padded: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  bottom: { backgroundColor: colors.background },
+  /** Content fades out above the footer instead of being cut. */
+  fade: { boxShadow: `0 -4px 8px 2px ${colors.background}` },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.ms,
   },
 }));

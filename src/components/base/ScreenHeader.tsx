@@ -3,7 +3,7 @@ import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles } from '@/styles';
+import { createStyles, useHasLargeText } from '@/styles';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -13,13 +13,22 @@ export interface ScreenHeaderProps {
   leading: 'back' | 'close' | 'none';
   /** Defaults to going back in the navigation stack. */
   onLeadingPress?: () => void;
+  /** A short summary beside the title. Large text leaves no room for it. */
+  detail?: string;
   headerRight?: ReactNode;
 }
 
-export function ScreenHeader({ title, leading, onLeadingPress, headerRight }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  leading,
+  onLeadingPress,
+  detail,
+  headerRight,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = use(NavigationContext);
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.header}>
       {leading !== 'none' && (
@@ -33,10 +42,16 @@ export function ScreenHeader({ title, leading, onLeadingPress, headerRight }: Sc
         role="heading"
         variant={leading === 'none' ? 'title' : 'section'}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
         style={styles.title}
       >
         {title}
       </Text>
+      {detail && !hasLargeText ? (
+        <Text variant="caption" align="right" style={styles.detail}>
+          {detail}
+        </Text>
+      ) : null}
       {headerRight}
     </View>
   );
@@ -50,5 +65,6 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  detail: { flexGrow: 1, flexBasis: 0, minWidth: 56 },
 }));

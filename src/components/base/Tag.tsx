@@ -20,7 +20,7 @@ export function Tag({ label, icon, tone = 'primary', style }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: colors[tint] }, style]}>
       {icon && <Icon name={icon} size={15} color={text} />}
-      <Text variant="captionStrong" color={text} style={styles.label}>
+      <Text variant="captionStrong" color={text} maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
     </View>

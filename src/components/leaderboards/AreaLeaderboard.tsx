@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AreaScope } from '@/api/leaderboards';
 import { EmptyState, Notice } from '@/components/base';
-import { useSession } from '@/hooks';
+import { useScanAction, useSession } from '@/hooks';
 import { useAreaLeaderboardQuery } from '@/hooks/leaderboards/useAreaLeaderboardQuery';
 
 import { LeaderboardView } from './LeaderboardView';
@@ -12,6 +12,7 @@ export function AreaLeaderboard({ scope }: { scope: AreaScope }) {
   const { t } = useTranslation(['community', 'progress']);
   const navigation = useNavigation();
   const { user } = useSession();
+  const scanAction = useScanAction();
   const query = useAreaLeaderboardQuery(scope);
 
   return (
@@ -37,11 +38,7 @@ export function AreaLeaderboard({ scope }: { scope: AreaScope }) {
           illustration="leaderboard"
           title={t('leaderboards.emptyTitle')}
           message={t('leaderboards.emptyMessage')}
-          action={{
-            label: t('progress:scanTree'),
-            icon: 'camera',
-            onPress: () => navigation.navigate('Scan'),
-          }}
+          action={scanAction}
         />
       }
     />

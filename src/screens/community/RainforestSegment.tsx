@@ -8,7 +8,7 @@ import { useProgressQuery, useRainforestQuery } from '@/hooks/progress/progressQ
 
 export function RainforestSegment() {
   const { t } = useTranslation('community');
-  const { data: progress, isLoading } = useProgressQuery();
+  const { data: progress, isLoading, refetch: refetchProgress } = useProgressQuery();
   const membersQuery = useRainforestQuery();
   useRefetchOnFocus(membersQuery.refetch);
 
@@ -16,6 +16,7 @@ export function RainforestSegment() {
     <PagedList
       query={membersQuery}
       isGrouped
+      refetchHeader={refetchProgress}
       keyExtractor={(member) => member.user.id}
       renderItem={({ item }) => <MemberRow member={item} />}
       header={

@@ -20,7 +20,7 @@ import type { RootScreenProps } from '@/navigation/types';
 export function FriendsScreen({ navigation, route }: RootScreenProps<'Friends'>) {
   const { t } = useTranslation('friends');
   const friendsQuery = useFriendsQuery();
-  const { data: boost, isLoading: isBoostLoading } = useBoostQuery();
+  const { data: boost, isLoading: isBoostLoading, refetch: refetchBoost } = useBoostQuery();
   const [isEnteringCode, setIsEnteringCode] = useState(false);
   const linkedCode = route.params?.inviteCode;
 
@@ -41,6 +41,7 @@ export function FriendsScreen({ navigation, route }: RootScreenProps<'Friends'>)
       <PagedList
         query={friendsQuery}
         isGrouped
+        refetchHeader={refetchBoost}
         keyExtractor={(friend) => friend.user.id}
         renderItem={({ item }) => <FriendRow friend={item} />}
         header={

@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import { EitCoin } from '@/components/art';
 import { Card, EmptyState, PagedList, Screen, Text } from '@/components/base';
 import { LedgerRow } from '@/components/progress/LedgerRow';
-import { useSession } from '@/hooks';
+import { useScanAction, useSession } from '@/hooks';
 import { useLedgerQuery } from '@/hooks/progress/progressQueries';
-import type { RootScreenProps } from '@/navigation/types';
 import { createStyles } from '@/styles';
 
-export function EitHistoryScreen({ navigation }: RootScreenProps<'EitHistory'>) {
+export function EitHistoryScreen() {
   const { t } = useTranslation(['progress', 'common']);
   const styles = useStyles();
   const { user } = useSession();
+  const scanAction = useScanAction();
   const ledgerQuery = useLedgerQuery();
 
   return (
@@ -40,11 +40,7 @@ export function EitHistoryScreen({ navigation }: RootScreenProps<'EitHistory'>) 
             illustration="camera"
             title={t('history.emptyTitle')}
             message={t('history.emptyMessage')}
-            action={{
-              label: t('scanTree'),
-              icon: 'camera',
-              onPress: () => navigation.navigate('Scan'),
-            }}
+            action={scanAction}
           />
         }
       />

@@ -5,22 +5,22 @@ import { View } from 'react-native';
 import type { FoundSpecies } from '@/api/progress';
 import { EmptyState, ListCell, QueryState, Screen, Text } from '@/components/base';
 import { LeafTile } from '@/components/species/LeafTile';
-import { useFormat } from '@/hooks';
+import { useFormat, useScanAction } from '@/hooks';
 import { useFoundSpeciesQuery } from '@/hooks/progress/progressQueries';
 import { useSpeciesCatalogue } from '@/hooks/species/useSpeciesCatalogue';
-import type { RootScreenProps } from '@/navigation/types';
 import { createStyles } from '@/styles';
 
-export function FoundSpeciesScreen({ navigation }: RootScreenProps<'FoundSpecies'>) {
+export function FoundSpeciesScreen() {
   const { t } = useTranslation('progress');
   const styles = useStyles();
+  const scanAction = useScanAction();
   const speciesQuery = useFoundSpeciesQuery();
   const count = speciesQuery.data?.length ?? 0;
 
   return (
     <Screen
       title={t('species.title')}
-      headerRight={count > 0 && <Text variant="caption">{t('species.count', { count })}</Text>}
+      detail={count > 0 ? t('species.count', { count }) : undefined}
       isScrollable={false}
       hasPadding={false}
     >
@@ -40,11 +40,7 @@ export function FoundSpeciesScreen({ navigation }: RootScreenProps<'FoundSpecies
                 illustration="search"
                 title={t('species.emptyTitle')}
                 message={t('species.emptyMessage')}
-                action={{
-                  label: t('scanTree'),
-                  icon: 'camera',
-                  onPress: () => navigation.navigate('Scan'),
-                }}
+                action={scanAction}
               />
             )}
           </QueryState>

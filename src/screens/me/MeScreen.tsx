@@ -12,10 +12,11 @@ import { useFormat, usePullToRefresh, useRefetchOnFocus } from '@/hooks';
 import { useProgressQuery } from '@/hooks/progress/progressQueries';
 import { usePendingCount } from '@/hooks/queue';
 import type { TabScreenProps } from '@/navigation/types';
-import { createStyles } from '@/styles';
+import { createStyles, useTheme } from '@/styles';
 
 export function MeScreen({ navigation }: TabScreenProps<'Me'>) {
   const { t } = useTranslation(['progress', 'friends', 'settings']);
+  const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { formatNumber } = useFormat();
@@ -27,11 +28,18 @@ export function MeScreen({ navigation }: TabScreenProps<'Me'>) {
   useRefetchOnFocus(progressQuery.refetch);
 
   return (
-    <View style={styles.screen}>
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
       <LightStatusBar />
-      <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      <View style={styles.topBackground} />
       <ScrollView
-        refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
+        contentContainerStyle={styles.scrollContent}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            tintColor={colors.onDeep}
+          />
+        }
       >
         <RankHeader progress={progress} onRankPress={() => setAreRanksVisible(true)} />
         <View style={styles.content}>
@@ -91,6 +99,14 @@ export function MeScreen({ navigation }: TabScreenProps<'Me'>) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  statusBarBackground: { backgroundColor: colors.deepGreen },
+  scrollContent: { flexGrow: 1, backgroundColor: colors.background },
+  /** Shows behind the status bar, and above the header while the user pulls to refresh. */
+  topBackground: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    height: '50%',
+    backgroundColor: colors.deepGreen,
+  },
   content: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.ms },
 }));

@@ -5,18 +5,29 @@ import { HomeAreaPicker } from '@/components/account/HomeAreaPicker';
 import { Button } from '@/components/base';
 import { OnboardingFrame } from '@/components/onboarding/OnboardingFrame';
 import { ProfileStep } from '@/components/onboarding/ProfileStep';
+import { useSession } from '@/hooks';
 import { createStyles } from '@/styles';
 
 /** The steps of onboarding that follow the first sign-in. */
 export function AccountSetupScreen({ onDone }: { onDone: () => void }) {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
+  const { signOut } = useSession();
   const [step, setStep] = useState<'profile' | 'homeArea'>('profile');
 
   return (
     <OnboardingFrame step={step}>
       {step === 'profile' ? (
-        <ProfileStep onDone={() => setStep('homeArea')} />
+        <>
+          <ProfileStep onDone={() => setStep('homeArea')} />
+          <Button
+            label={t('code.changeEmail')}
+            variant="link"
+            size="small"
+            onPress={signOut}
+            style={styles.link}
+          />
+        </>
       ) : (
         <>
           <HomeAreaPicker onSaved={onDone} />
@@ -25,7 +36,7 @@ export function AccountSetupScreen({ onDone }: { onDone: () => void }) {
             variant="link"
             size="small"
             onPress={onDone}
-            style={styles.skip}
+            style={styles.link}
           />
         </>
       )}
@@ -33,4 +44,4 @@ export function AccountSetupScreen({ onDone }: { onDone: () => void }) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ skip: { marginVertical: -spacing.sm } }));
+const useStyles = createStyles(({ spacing }) => ({ link: { marginVertical: -spacing.sm } }));
