@@ -1,0 +1,1 @@
+"""Training and evaluation of the bundled species model. See docs/recognition.md."""
