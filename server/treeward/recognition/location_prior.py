@@ -12,10 +12,10 @@ NEIGHBOUR_RADIUS_METRES = 1000
 MAX_NEIGHBOUR_COUNT = 300
 # GPS error hides which of the trees within this distance is the nearest.
 MIN_DISTANCE_METRES = 15
-DISTANCE_EXPONENT = 2.0
+DISTANCE_EXPONENT = 2.5
 # The uniform prior weighs as much as one tree at this distance, so sparse data has little effect.
 UNIFORM_PRIOR_DISTANCE_METRES = 50
-MIN_UNIFORM_SHARE = 0.05
+MIN_UNIFORM_SHARE = 0.1
 GENUS_SHARE = 0.05
 CLEAR_PHOTO_EXPONENT = 4
 

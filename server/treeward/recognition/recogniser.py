@@ -22,16 +22,23 @@ SUGGESTION_COUNT = 3
 CONFIDENT_SPECIES_PROBABILITY = 0.6
 CONFIDENT_GENUS_PROBABILITY = 0.75
 # Photos of one tree are correlated: n photos count as n ** exponent independent ones.
-PHOTO_COUNT_EXPONENT = 0.3
+PHOTO_COUNT_EXPONENT = 0.5
 # A species without a model output receives this fraction of its genus' mean probability.
 UNLABELLED_SPECIES_FACTOR = 0.5
 # Every species keeps some probability, so that the location can still raise it.
 UNIFORM_SHARE = 0.01
+BLANK_CHANNEL_RANGE = 12
 
 
 def compute_softmax(logits: NDArray[np.float64]) -> NDArray[np.float64]:
     exponentials: NDArray[np.float64] = np.exp(logits - logits.max())
     return exponentials / float(exponentials.sum())
+
+
+def is_blank(image: Image.Image) -> bool:
+    """A covered lens or a clear sky is unlike any training photo, so the logits are arbitrary."""
+    ranges = (np.ptp(np.asarray(channel)) for channel in image.split())
+    return all(value <= BLANK_CHANNEL_RANGE for value in ranges)
 
 
 class Recogniser:
@@ -48,7 +55,7 @@ class Recogniser:
         self, images: Sequence[Image.Image], neighbours: Sequence[Neighbour] = ()
     ) -> Recognition:
         """Return one result for RGB `images` of one tree."""
-        photo_logits = [self.compute_photo_logits(image) for image in images]
+        photo_logits = [self.compute_photo_logits(image) for image in images if not is_blank(image)]
         return self.recognise_logits(photo_logits, neighbours)
 
     def compute_photo_logits(self, image: Image.Image) -> NDArray[np.float64]:
@@ -109,7 +116,7 @@ class Recogniser:
 
     def _suggest_genus(self, probabilities: NDArray[np.float64]) -> GenusSuggestion | None:
         genus_probabilities = self.index.sum_by_genus(probabilities)
-        genus = find_genus(self.index.species[genus_probabilities.argmax()].genus)
+        genus = find_genus(self.index.species[int(genus_probabilities.argmax())].genus)
         if genus is None or genus_probabilities.max() < CONFIDENT_GENUS_PROBABILITY:
             return None
         return GenusSuggestion(
