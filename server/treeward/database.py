@@ -49,9 +49,9 @@ def get_engine() -> Engine:
         pool_pre_ping=True,
         # Bound values include coordinates and e-mail addresses, which must stay out of logs.
         hide_parameters=True,
-        # JIT compilation costs more than any of our queries takes to run.
+        # JIT compilation and parallel workers take longer to start than our queries to run.
         connect_args={
-            "options": "-c timezone=UTC -c jit=off",
+            "options": "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0",
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
         },
     )

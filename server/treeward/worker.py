@@ -14,6 +14,7 @@ import_domain_modules("tasks")
 # catches up after downtime.
 SCHEDULES = {
     "treeward.map.tasks.update_map_cells": timedelta(seconds=30),
+    "treeward.leaderboards.tasks.compact_point_tallies": timedelta(minutes=1),
     "treeward.trees.tasks.requeue_overdue_recognitions": timedelta(minutes=1),
     "treeward.friends.tasks.refresh_boost_slots": crontab(minute="1"),
     "treeward.progress.tasks.grant_rainforest_trees": crontab(minute="2"),

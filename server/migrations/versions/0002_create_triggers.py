@@ -1,4 +1,4 @@
-"""Create the triggers that log map count changes and keep the ledger append-only."""
+"""Create the triggers that maintain map and leaderboard counts, and that protect the ledger."""
 
 from alembic import op
 
@@ -12,7 +12,7 @@ MAP_PIN_TRANSITION_TABLES = {
 }
 
 
-def upgrade() -> None:
+def create_map_count_triggers() -> None:
     op.execute("""
         CREATE FUNCTION log_map_count_changes() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN
@@ -34,6 +34,33 @@ def upgrade() -> None:
             FOR EACH STATEMENT EXECUTE FUNCTION log_map_count_changes()
         """)
 
+
+def create_point_tally_trigger() -> None:
+    op.execute("""
+        CREATE FUNCTION append_point_tallies() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN
+            -- OLD is null for an insert, and NEW for a deletion.
+            INSERT INTO point_tallies (scope, area_id, rank_points, user_count)
+            SELECT scope, area_id, (account).rank_points, delta
+            FROM (VALUES (OLD, -1), (NEW, 1)) AS versions (account, delta),
+                 LATERAL (VALUES
+                     ('neighbourhood', (account).neighbourhood_id),
+                     ('city', (account).city_id),
+                     ('country', (account).country_code),
+                     ('world', '')
+                 ) AS areas (scope, area_id)
+            WHERE (account).display_name IS NOT NULL AND area_id IS NOT NULL;
+            RETURN NULL;
+        END $$
+    """)
+    op.execute("""
+        CREATE TRIGGER append_tallies AFTER INSERT OR DELETE
+            OR UPDATE OF display_name, neighbourhood_id, city_id, country_code, rank_points ON users
+        FOR EACH ROW EXECUTE FUNCTION append_point_tallies()
+    """)
+
+
+def create_ledger_trigger() -> None:
     op.execute("""
         CREATE FUNCTION refuse_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN
@@ -50,5 +77,13 @@ def upgrade() -> None:
     """)
 
 
+def upgrade() -> None:
+    create_map_count_triggers()
+    create_point_tally_trigger()
+    create_ledger_trigger()
+
+
 def downgrade() -> None:
-    op.execute("DROP FUNCTION log_map_count_changes, refuse_ledger_change CASCADE")
+    op.execute(
+        "DROP FUNCTION log_map_count_changes, append_point_tallies, refuse_ledger_change CASCADE"
+    )

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.errors import get_error
 from tests.support.rewards import grant
+from treeward.leaderboards.tasks import compact_point_tallies
 
 
 def list_names(entries):
@@ -58,3 +59,23 @@ def test_user_without_a_name_is_not_listed(create_user):
     board = create_user(display_name=None).get("/leaderboards/world").json()
 
     assert board == {"topEntries": [], "ownEntry": None, "neighbourEntries": []}
+
+
+def test_position_follows_awards_and_deletions_across_a_compaction(create_user):
+    ranger, overtaker, leaver = (create_user(rank_points=points) for points in (5, 1, 9))
+    compact_point_tallies()
+    grant(overtaker, 10)
+    leaver.delete("/me")
+
+    assert ranger.get("/leaderboards/world").json()["ownEntry"]["position"] == 2
+    compact_point_tallies()
+    assert ranger.get("/leaderboards/world").json()["ownEntry"]["position"] == 2
+
+
+def test_position_on_an_area_board_ignores_other_areas(create_user):
+    create_user(city_id="there", rank_points=9)
+    create_user(city_id="here", rank_points=9)
+
+    board = create_user(city_id="here").get("/leaderboards/city").json()
+
+    assert board["ownEntry"]["position"] == 2

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from jose import JWTError, jwt
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from treeward.auth.models import AuthSession
@@ -17,6 +17,13 @@ SESSION_IDLE_LIFETIME = timedelta(days=30)
 # Most requests write nothing, because `last_used_at` advances only this often.
 LAST_USE_RESOLUTION = timedelta(hours=1)
 TOKEN_ALGORITHM = "HS256"
+
+# Built once, because every request runs it.
+SELECT_LIVE_SESSION = (
+    select(User, AuthSession.last_used_at)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("id"), AuthSession.last_used_at > bindparam("expiry_time"))
+)
 
 
 def create_session_token(session: Session, user: User) -> str:
@@ -41,19 +48,14 @@ def decode_session_id(token: str) -> UUID:
 
 def authenticate_token(session: Session, token: str) -> User:
     now = get_current_time()
-    row = session.execute(
-        select(AuthSession, User)
-        .join(User)
-        .where(
-            AuthSession.id == decode_session_id(token),
-            AuthSession.last_used_at > now - SESSION_IDLE_LIFETIME,
-        )
-    ).one_or_none()
+    session_id = decode_session_id(token)
+    parameters = {"id": session_id, "expiry_time": now - SESSION_IDLE_LIFETIME}
+    row = session.execute(SELECT_LIVE_SESSION, parameters).one_or_none()
     if row is None:
         raise UnauthorisedError("UNAUTHORISED", "The session has expired or was revoked.")
-    auth_session, user = row
-    if now - auth_session.last_used_at > LAST_USE_RESOLUTION:
-        auth_session.last_used_at = now
+    user, last_used_at = row
+    if now - last_used_at > LAST_USE_RESOLUTION:
+        session.execute(update(AuthSession).filter_by(id=session_id).values(last_used_at=now))
     return user
 
 

@@ -1,4 +1,4 @@
-"""Area leaderboards. Every query is a range scan of the scope's index on `users`."""
+"""Area leaderboards. Each list is a range scan of the scope's index on `users`."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -8,12 +8,14 @@ from sqlalchemy.orm import Session
 
 from treeward.errors import ConflictError
 from treeward.leaderboards.schemas import Leaderboard, LeaderboardEntry, Scope
+from treeward.leaderboards.tallies import count_users_above
 from treeward.progress.ranks import get_rank
 from treeward.users.models import User
 from treeward.users.schemas import PublicUser
 
 TOP_ENTRY_COUNT = 100
 NEIGHBOUR_COUNT = 2
+WORLD_AREA_ID = ""
 
 AREA_COLUMNS = {
     Scope.NEIGHBOURHOOD: User.neighbourhood_id,
@@ -27,14 +29,18 @@ TIE_BREAKER = tuple_(User.rank_points_changed_at, User.id)
 RankedUser = Row[UUID, str | None, int]
 
 
-def build_scope_condition(scope: Scope, user: User) -> ColumnElement[bool]:
-    has_name = User.display_name.is_not(None)
+def get_area_id_or_raise(scope: Scope, user: User) -> str:
     if scope is Scope.WORLD:
-        return has_name
+        return WORLD_AREA_ID
     area_id: str | None = getattr(user, AREA_COLUMNS[scope].key)
     if area_id is None:
         raise ConflictError("HOME_AREA_REQUIRED", f"The {scope} leaderboard needs a home area.")
-    return has_name & (AREA_COLUMNS[scope] == area_id)
+    return area_id
+
+
+def build_scope_condition(scope: Scope, area_id: str) -> ColumnElement[bool]:
+    has_name = User.display_name.is_not(None)
+    return has_name if scope is Scope.WORLD else has_name & (AREA_COLUMNS[scope] == area_id)
 
 
 def list_ranked_users(
@@ -63,8 +69,9 @@ def build_entries(users: Sequence[RankedUser], first_position: int) -> list[Lead
 
 
 def list_neighbour_entries(
-    session: Session, in_scope: ColumnElement[bool], user: User
+    session: Session, scope: Scope, area_id: str, user: User
 ) -> list[LeaderboardEntry]:
+    in_scope = build_scope_condition(scope, area_id)
     # The sort directions differ, so no single row comparison means "ahead of the user".
     own_tie_breaker = (user.rank_points_changed_at, user.id)
     is_tied = in_scope & (User.rank_points == user.rank_points)
@@ -73,10 +80,8 @@ def list_neighbour_entries(
     has_more_points = in_scope & (User.rank_points > user.rank_points)
     has_fewer_points = in_scope & (User.rank_points < user.rank_points)
 
-    ahead_count = sum(
-        session.execute(select(func.count()).where(condition)).scalar_one()
-        for condition in (is_tied_ahead, has_more_points)
-    )
+    tied_ahead_count = session.execute(select(func.count()).where(is_tied_ahead)).scalar_one()
+    ahead_count = count_users_above(session, scope, area_id, user.rank_points) + tied_ahead_count
     users_ahead = [
         *list_ranked_users(session, is_tied_ahead, NEIGHBOUR_COUNT, is_best_first=False),
         *list_ranked_users(session, has_more_points, NEIGHBOUR_COUNT, is_best_first=False),
@@ -90,8 +95,11 @@ def list_neighbour_entries(
 
 
 def get_area_leaderboard(session: Session, user: User, scope: Scope) -> Leaderboard:
-    in_scope = build_scope_condition(scope, user)
-    neighbour_entries = list_neighbour_entries(session, in_scope, user) if user.display_name else []
+    area_id = get_area_id_or_raise(scope, user)
+    in_scope = build_scope_condition(scope, area_id)
+    neighbour_entries = (
+        list_neighbour_entries(session, scope, area_id, user) if user.display_name else []
+    )
     return Leaderboard(
         top_entries=build_entries(list_ranked_users(session, in_scope, TOP_ENTRY_COUNT), 1),
         own_entry=next((entry for entry in neighbour_entries if entry.user.id == user.id), None),

@@ -20,6 +20,12 @@ class PinFilter:
     types: list[PinType]
     species_taxon_id: str | None
 
+    def build_parameters(self) -> dict[str, object]:
+        return {
+            "types": [pin_type.value for pin_type in self.types],
+            "species": self.species_taxon_id or ALL_SPECIES,
+        }
+
 
 # One statement, so that its three sources are read from one snapshot.
 COUNT_PINS = text("""
@@ -94,9 +100,8 @@ def list_clusters(session: Session, bounds: Bounds, pin_filter: PinFilter) -> li
             ),
             "interiors": json.dumps([rectangle._asdict() for rectangle in partition.interiors]),
             "margins": json.dumps([rectangle._asdict() for rectangle in partition.margins]),
-            "types": [pin_type.value for pin_type in pin_filter.types],
-            "species": pin_filter.species_taxon_id or ALL_SPECIES,
             "cluster_side": 2.0**cluster_level,
+            **pin_filter.build_parameters(),
         },
     )
     return [Cluster(lat=lat, lng=lng, pin_count=pin_count) for lat, lng, pin_count in rows]

@@ -1,6 +1,7 @@
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Select, Text, and_, cast, func, or_, select, true
 from sqlalchemy.orm import Session
 
 from treeward.geography import Position, create_point
@@ -12,10 +13,12 @@ from treeward.map.schemas import Cluster, MapContents, NearbyMission, Pin
 MAX_ENTRY_COUNT = 300
 # Covers the rounding error in a cell's coordinate sums; about 10 cm.
 CENTROID_TOLERANCE_DEGREES = 1e-6
-MISSION_RADIUS_METRES = 1000
+# A wider radius is searched only if the narrower one has too few missions.
+MISSION_RADII_METRES = (150, 600, 2400)
 MAX_MISSION_COUNT = 20
 
-PIN_COLUMNS = [getattr(MapPin, name) for name in Pin.model_fields]
+PIN_LIST = TypeAdapter(list[Pin])
+PIN_COLUMNS = [MapPin.__table__.c[name] for name in Pin.model_fields]
 
 
 def is_inside(bounds: Bounds) -> ColumnElement[bool]:
@@ -39,11 +42,17 @@ def select_pins(bounds: Bounds, pin_filter: PinFilter) -> Select[*tuple[Any, ...
     return statement.limit(MAX_ENTRY_COUNT)
 
 
+def fetch_pins(session: Session, statement: Select[*tuple[Any, ...]]) -> list[Pin]:
+    """One JSON array is several times faster to transfer and validate than 300 rows."""
+    pins = statement.subquery()
+    pins_json = session.scalar(select(cast(func.json_agg(pins.table_valued()), Text)))
+    return PIN_LIST.validate_json(pins_json or "[]")
+
+
 def get_map_contents(session: Session, bounds: Bounds, pin_filter: PinFilter) -> MapContents:
     clusters = list_clusters(session, bounds, pin_filter)
     if sum(cluster.pin_count for cluster in clusters) <= MAX_ENTRY_COUNT:
-        rows = session.execute(select_pins(bounds, pin_filter))
-        return MapContents(pins=[Pin.model_validate(row) for row in rows], clusters=[])
+        return MapContents(pins=fetch_pins(session, select_pins(bounds, pin_filter)), clusters=[])
 
     single_clusters = [cluster for cluster in clusters if cluster.pin_count == 1]
     return MapContents(
@@ -74,8 +83,7 @@ def list_pins_at(
         .limit(1)
         .lateral()
     )
-    rows = session.execute(select(nearest_pin).select_from(centroids).join(nearest_pin, true()))
-    return [Pin.model_validate(row) for row in rows]
+    return fetch_pins(session, select(nearest_pin).select_from(centroids).join(nearest_pin, true()))
 
 
 def list_nearby_missions(session: Session, position: Position) -> list[NearbyMission]:
@@ -83,13 +91,17 @@ def list_nearby_missions(session: Session, position: Position) -> list[NearbyMis
     distance = func.ST_Distance(
         func.geography(MapPin.location), create_point(position.lat, position.lng), False
     ).label("distance_metres")
-    rows = session.execute(
-        select(*PIN_COLUMNS, distance)
-        .where(
-            is_inside(surround_position(position, MISSION_RADIUS_METRES)),
-            MapPin.mission.not_in([Mission.GUARDED, Mission.RESOLVED]),
-        )
-        .order_by(distance)
-        .limit(MAX_MISSION_COUNT)
-    )
-    return [NearbyMission.model_validate(row) for row in rows]
+    for radius_metres in MISSION_RADII_METRES:
+        rows = session.execute(
+            select(*PIN_COLUMNS, distance)
+            .where(
+                is_inside(surround_position(position, radius_metres)),
+                distance <= radius_metres,
+                MapPin.mission.not_in([Mission.GUARDED, Mission.RESOLVED]),
+            )
+            .order_by(distance)
+            .limit(MAX_MISSION_COUNT)
+        ).all()
+        if len(rows) == MAX_MISSION_COUNT:
+            break
+    return [NearbyMission.model_validate(row._asdict()) for row in rows]
