@@ -66,7 +66,8 @@ function defineStack(name, databaseUrl, ports) {
     worker: `${POETRY_RUN} celery --quiet -A treeward.worker worker --pool threads --concurrency 2`,
     scheduler: `${POETRY_RUN} celery --quiet -A treeward.worker beat --schedule "${dataDirectory}/schedule"`,
     inbox: `${POETRY_RUN} python -m dev.inbox --smtp-port ${ports.smtp} --http-port ${ports.inbox}`,
-    guestPage: 'npm run --silent build:guest',
+    // An export lists every asset on its standard output. Errors go to standard error.
+    guestPage: 'npm run --silent build:guest > /dev/null',
   };
 
   return { ports, dataDirectory, apiUrl, previewUrl, inboxUrl, getEnvironment, commands };

@@ -19,6 +19,15 @@ function getLanAddress() {
   return process.env.LAN_ADDRESS || lanInterface?.address || 'localhost';
 }
 
+/** Metro compiles on the first request, during which a browser would show a blank page. */
+async function compilePreview() {
+  console.log('Compiling the preview. The first time takes a minute or two ...');
+  const page = await (await fetch(stack.previewUrl)).text();
+  const [, bundlePath] = page.match(/<script src="([^"]+)"/);
+  // Metro prints the error of a failed compilation, and tries again on the next request.
+  await fetch(stack.previewUrl + bundlePath, { method: 'HEAD' }).catch(() => {});
+}
+
 async function startDevelopmentStack() {
   const { api, worker, scheduler, inbox, prepare, guestPage } = stack.commands;
   const lanAddress = getLanAddress();
@@ -33,7 +42,8 @@ async function startDevelopmentStack() {
   await requireFreePorts({ ...stack.ports, metro: METRO_PORT });
   const prepareCommand = process.argv.includes('--reset') ? `${prepare} --reset` : prepare;
   console.log('Preparing the database ...');
-  const testLogins = runCommand(prepareCommand, env, { isOutputCaptured: true });
+  const prepareOutput = runCommand(prepareCommand, env, { isOutputCaptured: true });
+  const testLogins = prepareOutput.trim().split('\n').at(-1);
 
   startProcesses(
     {
@@ -53,6 +63,7 @@ async function startDevelopmentStack() {
     `http://localhost:${METRO_PORT}/status`,
     `${stack.previewUrl}/status`,
   ]);
+  await compilePreview();
 
   console.log(`
 Treeward is running. Press Ctrl-C to stop it.
@@ -63,7 +74,8 @@ Treeward is running. Press Ctrl-C to stop it.
   API               ${stack.apiUrl}
   Phone             Metro at http://${lanAddress}:${METRO_PORT}, API at ${lanApiUrl}
 
-${testLogins}`);
+${testLogins}
+`);
 }
 
 startDevelopmentStack();

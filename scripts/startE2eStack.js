@@ -18,11 +18,19 @@ async function startE2eStack() {
   requireServerPackages();
   await requireFreePorts(stack.ports);
   runCommand(`${prepare} --reset`, env);
+  console.log('Exporting the guest page and the dev entry ...');
   runCommand(guestPage, env);
-  runCommand(`cd dev && npx expo export --platform web --output-dir "${exportDirectory}"`, env);
+  runCommand(
+    `cd dev && npx expo export --platform web --output-dir "${exportDirectory}" > /dev/null`,
+    env,
+  );
 
+  const quietInbox = `${inbox} > /dev/null`;
   const preview = `npx sirv "${exportDirectory}" --single --quiet --port ${stack.ports.preview}`;
-  startProcesses({ api: `${api} --log-level warning`, worker, scheduler, inbox, preview }, env);
+  startProcesses(
+    { api: `${api} --log-level warning`, worker, scheduler, inbox: quietInbox, preview },
+    env,
+  );
   await waitForUrls([`${stack.apiUrl}/health`, `${stack.inboxUrl}/messages`, stack.previewUrl]);
   console.log('The end-to-end stack is ready.');
 }
