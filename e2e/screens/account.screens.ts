@@ -1,4 +1,11 @@
-import { createAccount, createTree, expect, RANGER_EMAIL, signInAccount } from '../support';
+import {
+  createAccount,
+  createRemotePosition,
+  createTree,
+  expect,
+  RANGER_EMAIL,
+  signInAccount,
+} from '../support';
 import { defineQueryStateScenes, defineScene } from '../support/scenes';
 
 const LEADERBOARDS_PATH = '/community?segment=leaderboards';
@@ -43,6 +50,13 @@ definePathScene('community/leaderboard-game', `${LEADERBOARDS_PATH}&board=flight
 definePathScene('community/leaderboard-no-home-area', LEADERBOARDS_PATH, () =>
   createAccount({ hasHomeArea: false }),
 );
+definePathScene('community/leaderboard-empty', LEADERBOARDS_PATH, async () => {
+  const account = await createAccount({ hasHomeArea: false });
+  const position = createRemotePosition();
+  const [city] = (await account.api.post('/areas/cities', position)).data.items;
+  const { data: user } = await account.api.put('/me/home-area', { ...position, cityId: city.id });
+  return { ...account, user };
+});
 definePathScene('settings/main', '/settings');
 definePathScene('settings/name', '/settings', getSeededRanger, 'settings:displayName');
 definePathScene('settings/language', '/settings', getSeededRanger, 'settings:language');

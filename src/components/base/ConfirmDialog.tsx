@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ConfirmOptions } from '@/feedback/overlayStore';
 import { createStyles } from '@/styles';
@@ -15,6 +16,7 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -23,12 +25,18 @@ export function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
       accessibilityLabel={options.title}
       onRequestClose={() => onAnswer(false)}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.backdropContent}>
+      <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.dialog}>
-          <Text role="heading" variant="section">
-            {options.title}
-          </Text>
-          {options.message ? <Text color="muted">{options.message}</Text> : null}
+          <ScrollView style={styles.scroller} contentContainerStyle={styles.texts}>
+            <Text role="heading" variant="section">
+              {options.title}
+            </Text>
+            {options.message ? (
+              <Text color="muted" maxFontSizeMultiplier={1.75}>
+                {options.message}
+              </Text>
+            ) : null}
+          </ScrollView>
           <Button
             label={options.confirmLabel}
             variant={options.isDestructive ? 'danger' : 'primary'}
@@ -41,25 +49,30 @@ export function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
             onPress={() => onAnswer(false)}
           />
         </View>
-      </ScrollView>
+      </View>
     </Modal>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
-  backdrop: { backgroundColor: colors.scrim },
-  backdropContent: {
-    flexGrow: 1,
+  backdrop: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 2 * spacing.xl,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.scrim,
   },
+  scroller: { flexGrow: 0 },
+  texts: { gap: spacing.sm },
   dialog: {
+    flexShrink: 1,
+    marginVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 350,
     gap: spacing.sm,
-    padding: spacing.lg,
+    padding: 20,
     borderRadius: radii.hero,
     backgroundColor: colors.surface,
     ...shadows.floating,

@@ -1,7 +1,7 @@
 import { type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 
-import { createStyles, useTheme } from '@/styles';
+import { createStyles, useHasLargeText, useTheme } from '@/styles';
 import { countCodePoints } from '@/utils/countCodePoints';
 
 import { FieldError } from './FieldError';
@@ -38,6 +38,7 @@ export function Field({
   const { colors } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const hasLargeText = useHasLargeText();
   const { fontScale } = useWindowDimensions();
   const sizeStyle = inputProps.multiline
     ? [styles.multiline, { minHeight: MULTILINE_MIN_HEIGHT * fontScale }]
@@ -60,7 +61,7 @@ export function Field({
           (Boolean(error) || isTooLong) && styles.invalid,
         ]}
       >
-        {icon && <Icon name={icon} color="muted" />}
+        {icon && !hasLargeText && <Icon name={icon} color="muted" />}
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={hint}
@@ -81,6 +82,7 @@ export function Field({
         {maxCharacters !== undefined && (
           <Text
             variant="caption"
+            maxFontSizeMultiplier={1.4}
             color={isTooLong ? 'error' : 'muted'}
             style={inputProps.multiline && styles.multilineCounter}
           >

@@ -59,7 +59,11 @@ export function ListRow({
       <CountBadge count={badgeCount} />
       {!hasLargeText && trailing}
       {isLoading && <ActivityIndicator aria-hidden color={colors.primary} />}
-      {onPress && !trailing && !isLoading && <Icon name="chevron-right" color="muted" />}
+      {onPress && !trailing && !isLoading && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="muted" />
+        </View>
+      )}
     </>
   );
 
@@ -101,9 +105,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     gap: spacing.ms,
     minHeight: MIN_TARGET_SIZE,
     paddingVertical: 10,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.ms,
+    paddingHorizontal: spacing.md,
   },
+  chevron: { marginHorizontal: -spacing.xs },
   pressed: { backgroundColor: colors.inset },
   texts: { flex: 1 },
   value: { maxWidth: '40%', textAlign: 'right' },

@@ -61,7 +61,7 @@ export function OptionRow({
       {!hasLargeText && picture}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="button" style={styles.texts}>
+          <Text variant="button" style={styles.title}>
             {title}
           </Text>
           {value ? (
@@ -100,5 +100,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   texts: { flex: 1 },
-  titleLine: { flexDirection: 'row', gap: spacing.sm },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -65,11 +65,10 @@ function SheetPanel({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-      {/* Screen readers use the Close button instead. */}
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
+      {/* Not a Pressable, which would take the focus. The Close button serves screen readers. */}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
         style={[styles.dismissArea, { marginTop: insets.top }]}
       />
       <Animated.View style={[styles.panel, { paddingBottom: insets.bottom }, slideStyle]}>
@@ -107,6 +106,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   dismissArea: { flexGrow: 1, minHeight: spacing.md },
   panel: {
     flexShrink: 1,
+    boxShadow: `0 0 0 1px ${colors.border}`,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.background,

@@ -6,7 +6,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { EitCoin } from '@/components/art';
 import type { StatusMessage } from '@/feedback/overlayStore';
 import { useServices } from '@/services';
-import { createStyles } from '@/styles';
+import { createStyles, useHasLargeText } from '@/styles';
 
 import { IconBadge } from './IconBadge';
 import { IconButton } from './IconButton';
@@ -30,9 +30,15 @@ export function StatusCard({ message: { id, kind, title, text }, onDismiss }: St
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const [isCopied, setIsCopied] = useState(false);
   const fullText = [title, text].filter(Boolean).join('. ');
   const isAward = kind === 'award';
+  const badge = isAward ? (
+    <EitCoin size={36} />
+  ) : (
+    <IconBadge {...BADGES[kind]} size={32} isFilled />
+  );
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(fullText);
@@ -50,21 +56,21 @@ export function StatusCard({ message: { id, kind, title, text }, onDismiss }: St
         kind === 'error' ? styles.error : styles.passive,
       ]}
     >
-      {isAward ? <EitCoin size={36} /> : <IconBadge {...BADGES[kind]} size={32} isFilled />}
+      {!hasLargeText && badge}
       <View accessible role={kind === 'error' ? 'alert' : 'status'} style={styles.texts}>
         {title ? (
-          <Text variant="subtitle" color={isAward ? 'rewardOnDeep' : 'heading'}>
+          <Text variant="subtitle" color={isAward ? 'rewardText' : 'heading'}>
             {title}
           </Text>
         ) : null}
         {text ? (
-          <Text variant={title ? 'caption' : 'label'} color={isAward ? 'onDeep' : undefined}>
+          <Text variant={title ? 'caption' : 'label'} color="heading" maxFontSizeMultiplier={1.6}>
             {text}
           </Text>
         ) : null}
       </View>
       {kind === 'error' && (
-        <View style={styles.actions}>
+        <View style={!hasLargeText && styles.actionRow}>
           <IconButton
             variant="plain"
             icon={isCopied ? 'check' : 'content-copy'}
@@ -97,9 +103,9 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
-  award: { borderColor: colors.darkGlassRim, backgroundColor: colors.deepGreen },
+  award: { borderColor: colors.reward, backgroundColor: colors.rewardTint },
   error: { borderColor: colors.error, paddingRight: spacing.xs },
   passive: { pointerEvents: 'none' },
   texts: { flex: 1 },
-  actions: { flexDirection: 'row', marginLeft: -spacing.sm },
+  actionRow: { flexDirection: 'row', marginLeft: -spacing.sm },
 }));

@@ -53,6 +53,6 @@ export function FriendRow({ friend }: { friend: Friend }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  trailing: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  trailing: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.ms },
   slot: { alignSelf: 'center' },
 }));

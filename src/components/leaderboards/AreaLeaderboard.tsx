@@ -32,7 +32,6 @@ export function AreaLeaderboard({ scope }: { scope: AreaScope }) {
           />
         )
       }
-      unrankedNotice={<Notice icon="podium" message={t('leaderboards.unranked')} />}
       empty={
         <EmptyState
           illustration="leaderboard"

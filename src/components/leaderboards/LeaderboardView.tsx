@@ -21,7 +21,7 @@ interface LeaderboardViewProps {
   /** Shown above the podium. */
   notice?: ReactNode;
   /** Shown below the podium, when the board has entries but none of the user's. */
-  unrankedNotice: ReactNode;
+  unrankedNotice?: ReactNode;
 }
 
 export function LeaderboardView({
@@ -35,11 +35,15 @@ export function LeaderboardView({
   const { user } = useSession();
   const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
   useRefetchOnFocus(query.refetch);
+  // A board on which nobody has scored has no winners to show.
+  const leaderboard = query.data?.topEntries.some((entry) => entry.score > 0)
+    ? query.data
+    : undefined;
 
   return (
     <>
       <FlashList
-        data={query.data && getListRows(query.data)}
+        data={leaderboard && getListRows(leaderboard)}
         keyExtractor={(row) => row.entry.user.id}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -51,7 +55,7 @@ export function LeaderboardView({
             <QueryState
               query={query}
               skeleton={<LeaderboardSkeleton />}
-              isEmpty={({ topEntries }) => topEntries.length === 0}
+              isEmpty={() => !leaderboard}
               empty={empty}
             >
               {({ topEntries, ownEntry }) => (
@@ -80,7 +84,7 @@ export function LeaderboardView({
           </>
         )}
       />
-      {query.data && <OwnStanding leaderboard={query.data} formatScore={formatScore} />}
+      {leaderboard && <OwnStanding leaderboard={leaderboard} formatScore={formatScore} />}
     </>
   );
 }

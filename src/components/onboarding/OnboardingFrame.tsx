@@ -1,6 +1,6 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo, Scene } from '@/components/art';
@@ -8,6 +8,7 @@ import { Card, Text } from '@/components/base';
 import { createStyles, useTheme } from '@/styles';
 
 const STEPS = ['email', 'code', 'profile', 'homeArea'] as const;
+const MIN_HEIGHTS = { compactBrand: 500, fullBrand: 680 };
 
 interface OnboardingFrameProps {
   step: (typeof STEPS)[number];
@@ -16,11 +17,12 @@ interface OnboardingFrameProps {
 
 /** The landscape, the brand and the glass card that holds one step. */
 export function OnboardingFrame({ step, children }: OnboardingFrameProps) {
-  const { t } = useTranslation(['onboarding', 'common']);
+  const { t } = useTranslation('onboarding');
   const { isDark } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollRef = useRef<ScrollView>(null);
+  const { height: windowHeight } = useWindowDimensions();
+  const [visibleHeight, setVisibleHeight] = useState(windowHeight);
   const stepIndex = STEPS.indexOf(step);
 
   return (
@@ -28,19 +30,11 @@ export function OnboardingFrame({ step, children }: OnboardingFrameProps) {
       <Scene name={isDark ? 'onboardingNight' : 'onboardingDay'} />
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         <ScrollView
-          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
-          // The keyboard shrinks the view; the card, not the brand, must stay visible.
-          onLayout={() => scrollRef.current?.scrollToEnd({ animated: false })}
+          onLayout={({ nativeEvent }) => setVisibleHeight(nativeEvent.layout.height)}
           contentContainerStyle={styles.content}
         >
-          <View style={styles.brand}>
-            <Logo size={64} />
-            <Text variant="display">{t('common:appName')}</Text>
-            <Text color="heading" align="center">
-              {t('tagline')}
-            </Text>
-          </View>
+          <Brand availableHeight={visibleHeight} />
           <Card variant="glass" style={[styles.card, { marginBottom: insets.bottom }]}>
             <View style={styles.stepRow}>
               <Text variant="overline" style={styles.fill}>
@@ -61,11 +55,42 @@ export function OnboardingFrame({ step, children }: OnboardingFrameProps) {
   );
 }
 
+/** Shrinks on a small phone, and gives its room to the card while the keyboard is open. */
+function Brand({ availableHeight }: { availableHeight: number }) {
+  const { t } = useTranslation(['onboarding', 'common']);
+  const styles = useStyles();
+
+  if (availableHeight < MIN_HEIGHTS.compactBrand) return null;
+  if (availableHeight < MIN_HEIGHTS.fullBrand) {
+    return (
+      <View style={styles.compactBrand}>
+        <Logo size={40} />
+        <Text variant="title">{t('common:appName')}</Text>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.brand}>
+      <Logo size={64} />
+      <Text variant="display">{t('common:appName')}</Text>
+      <Text color="heading" align="center" maxFontSizeMultiplier={1.3}>
+        {t('tagline')}
+      </Text>
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.md, padding: spacing.md },
   brand: { alignItems: 'center', paddingTop: spacing.sm },
+  compactBrand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
   card: { width: '100%', maxWidth: 440, alignSelf: 'center', gap: spacing.ms, padding: 20 },
   stepRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   stepDash: { width: 22, height: 6, borderRadius: radii.round, backgroundColor: colors.track },

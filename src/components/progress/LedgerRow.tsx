@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { LedgerEntry } from '@/api/progress';
 import { IconBadge, type IconName, ListRow, Text } from '@/components/base';
 import { useFormat } from '@/hooks';
 import { useAwardDescription } from '@/hooks/progress/useAwardDescription';
-import { createStyles, type Tone } from '@/styles';
+import type { Tone } from '@/styles';
 
 const ACTIVITY_BADGES: Record<LedgerEntry['activity'], { icon: IconName; tone: Tone }> = {
   scan: { icon: 'camera', tone: 'primary' },
@@ -20,7 +19,6 @@ const REVERSAL_BADGE = { icon: 'undo', tone: 'error' } as const;
 
 export function LedgerRow({ entry }: { entry: LedgerEntry }) {
   const { t } = useTranslation('progress');
-  const styles = useStyles();
   const { formatDate, formatTime } = useFormat();
   const { title, explanation } = useAwardDescription()(entry);
   const isReversal = entry.reason === 'reversal';
@@ -31,18 +29,14 @@ export function LedgerRow({ entry }: { entry: LedgerEntry }) {
       title={title}
       subtitle={`${explanation}\n${formatDate(entry.createdAt)}, ${formatTime(entry.createdAt)}`}
       trailing={
-        <View style={styles.amount}>
-          <Text
-            variant="subtitle"
-            color={isReversal ? 'error' : 'rewardText'}
-            maxFontSizeMultiplier={1.4}
-          >
-            {t(isReversal ? 'history.loss' : 'history.gain', { amount: Math.abs(entry.amount) })}
-          </Text>
-        </View>
+        <Text
+          variant="subtitle"
+          color={isReversal ? 'error' : 'rewardText'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {t(isReversal ? 'history.loss' : 'history.gain', { amount: Math.abs(entry.amount) })}
+        </Text>
       }
     />
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({ amount: { paddingRight: spacing.xs } }));

@@ -38,6 +38,7 @@ export function MemberRow({ member }: { member: RainforestMember }) {
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   weeks: {
     minWidth: 80,
+    marginRight: -spacing.xs,
     alignItems: 'center',
     paddingVertical: spacing.xs,
     paddingHorizontal: 6,
