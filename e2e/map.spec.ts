@@ -114,3 +114,13 @@ test('the cached map is shown at launch before any request returns', async ({ op
 
   await expect(oakPin).toBeInViewport();
 });
+
+test('Show on map centres the map on a distant tree', async ({ openPhone }) => {
+  const { id } = await createTree(await createAccount());
+  const { page } = await openPhone({ path: `/t/${id}` });
+
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByText('Show on map').click();
+
+  await expect(page.getByTestId(`pin-${id}`)).toBeInViewport();
+});

@@ -74,8 +74,11 @@ defineScene('map/error', async ({ openPhone, t }) => {
   return { page };
 });
 
-defineScene('map/location-denied', async ({ openPhone }) => {
-  const { page } = await openPhone({ device: { locationPermission: 'denied' } });
+defineScene('map/world', async ({ openPhone }) => {
+  const { page } = await openPhone({
+    account: await createAccount({ hasHomeArea: false }),
+    device: { locationPermission: 'denied' },
+  });
   await expect(page.getByTestId('map').getByRole('button').first()).toBeAttached();
   return { page };
 });

@@ -43,7 +43,13 @@ export async function importTree(account: Account, position: Coordinate): Promis
     filePath,
     `source_id,lat,lng,scientific_name,planting_year,circumference_cm\n${row.join(',')}\n`,
   );
-  await runServerCommand('import-trees', filePath, '--source-name', 'Millbrook Parks Department');
+  await runServerCommand(
+    'treeward',
+    'import-trees',
+    filePath,
+    '--source-name',
+    'Millbrook Parks Department',
+  );
   await rm(directory, { recursive: true });
   return (await account.api.get('/trees/nearby', { params: position })).data.items[0].tree.id;
 }

@@ -49,3 +49,12 @@ it('lists the whole catalogue alphabetically in the given language for an empty 
 it('treats pattern characters as text', () => {
   expect(searchNames('(*')).toEqual([]);
 });
+
+it('ranks a genus before a species whose epithet only contains it', () => {
+  const catalogue = [
+    buildSpecies('Brachychiton acerifolius', 'Flame tree', 'Flammenbaum'),
+    buildSpecies('Acer rubrum', 'Red maple', 'Rot-Ahorn'),
+  ];
+
+  expect(searchSpecies(catalogue, 'acer', 'en')[0]?.scientificName).toBe('Acer rubrum');
+});

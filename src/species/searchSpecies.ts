@@ -17,10 +17,15 @@ export function normaliseSearchText(text: string): string {
     .trim();
 }
 
-/** Lower is better: the name starts with the query, a word does, or it matches anywhere. */
-function getMatchRank(name: string, query: string): number {
-  if (name.startsWith(query)) return 0;
-  return name.includes(` ${query}`) ? 1 : 2;
+/** Lower is better. A whole word counts before a part of one, and `name` before `allNames`. */
+function getMatchRank(name: string, allNames: string, query: string): number {
+  const matches = [
+    name.startsWith(query),
+    name.includes(` ${query}`),
+    ` ${allNames} `.includes(` ${query} `),
+    name.includes(query),
+  ];
+  return matches.includes(true) ? matches.indexOf(true) : matches.length;
 }
 
 /**
@@ -35,15 +40,15 @@ export function searchSpecies(
   const normalisedQuery = normaliseSearchText(query);
   const words = normalisedQuery.split(' ');
   return catalogue
-    .filter(({ names, scientificName }) => {
-      const text = normaliseSearchText([...Object.values(names), scientificName].join(' '));
+    .flatMap((species) => {
+      const allNames = normaliseSearchText(
+        [...Object.values(species.names), species.scientificName].join(' '),
+      );
       // German writes "Spitz-Ahorn" and "Spitzahorn" alike.
-      const joinedText = text.replaceAll(' ', '');
-      return words.every((word) => joinedText.includes(word));
-    })
-    .map((species) => {
+      const joinedNames = allNames.replaceAll(' ', '');
+      if (!words.every((word) => joinedNames.includes(word))) return [];
       const name = normaliseSearchText(species.names[language]);
-      return { species, name, rank: getMatchRank(name, normalisedQuery) };
+      return { species, name, rank: getMatchRank(name, allNames, normalisedQuery) };
     })
     .sort((first, second) => first.rank - second.rank || (first.name < second.name ? -1 : 1))
     .map(({ species }) => species);

@@ -47,6 +47,7 @@ export function MapboxMap({
   const isMotionReduced = useReducedMotion();
   const cameraRef = useRef<ComponentRef<typeof Camera>>(null);
   const idleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const lastTargetRef = useRef<MapCamera | null>(null);
   const isUserMoveRef = useRef(false);
   const [initialStop] = useState(() => toCameraStop(initialCamera));
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
@@ -68,6 +69,7 @@ export function MapboxMap({
     ref,
     () => ({
       moveCamera(camera) {
+        lastTargetRef.current = camera;
         cameraRef.current?.setCamera({
           ...toCameraStop(camera),
           animationDuration: isMotionReduced ? 0 : CAMERA_MOVE_DURATION_MS,
@@ -81,6 +83,7 @@ export function MapboxMap({
   const handleCameraChanged = ({ properties: { center, zoom }, gestures }: MapState) => {
     if (gestures.isGestureActive && !isUserMoveRef.current) {
       isUserMoveRef.current = true;
+      lastTargetRef.current = null;
       onGestureStart?.();
     }
     const [lng = 0, lat = 0] = center;
@@ -89,6 +92,13 @@ export function MapboxMap({
       isUserMoveRef.current = false;
       setIdleCamera({ center: { lat, lng: wrapLongitude(lng) }, zoom });
     }, CAMERA_IDLE_DELAY_MS);
+  };
+
+  // The first fix often arrives before the native map can take a move, so that move is repeated.
+  const handleStyleLoaded = () => {
+    setIsStyleLoaded(true);
+    const target = lastTargetRef.current;
+    if (target) cameraRef.current?.setCamera({ ...toCameraStop(target), animationDuration: 0 });
   };
 
   const ornamentBottom = bottomInset + spacing.sm;
@@ -108,7 +118,7 @@ export function MapboxMap({
         logoPosition={{ bottom: ornamentBottom, left: spacing.md }}
         attributionPosition={{ bottom: ornamentBottom, left: spacing.md + LOGO_WIDTH_DP }}
         onCameraChanged={handleCameraChanged}
-        onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
+        onDidFinishLoadingStyle={handleStyleLoaded}
         // Also fires for a single failed tile, which leaves the pins on the style's background.
         onMapLoadingError={() => {
           if (!isStyleLoaded) onStyleFailure();

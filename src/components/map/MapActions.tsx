@@ -68,7 +68,7 @@ export function MapActions({ onReport, onScan, onPlant }: MapActionsProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -87,7 +87,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
     paddingHorizontal: 6,
     borderRadius: radii.round,
     borderWidth: 1,
-    borderColor: isDark ? colors.darkGlassRim : colors.glass,
+    borderColor: colors.glassRim,
     backgroundColor: colors.glass,
     ...shadows.floating,
   },

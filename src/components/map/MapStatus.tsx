@@ -6,7 +6,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Illustration } from '@/components/art';
 import { Button, type ButtonAction, Icon, Text } from '@/components/base';
 import { useErrorMessage, useIsOnline } from '@/hooks';
-import { createStyles, useTheme } from '@/styles';
+import { createStyles, useHasLargeText, useTheme } from '@/styles';
 
 interface StatusCardProps {
   leading: ReactNode;
@@ -17,9 +17,10 @@ interface StatusCardProps {
 
 function StatusCard({ leading, text, isProminent = false, action }: StatusCardProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View role="status" style={[styles.card, !action && styles.passive]}>
-      {leading}
+      {!(isProminent && hasLargeText) && leading}
       <View style={styles.texts}>
         <Text variant={isProminent ? 'subtitle' : 'captionStrong'} maxFontSizeMultiplier={1.4}>
           {text}
@@ -102,6 +103,8 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     paddingVertical: spacing.sm,
     paddingHorizontal: 14,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.glassRim,
     backgroundColor: colors.glass,
     ...shadows.floating,
   },

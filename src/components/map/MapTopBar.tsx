@@ -50,7 +50,7 @@ export function MapTopBar() {
   );
 }
 
-const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
     paddingRight: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: isDark ? colors.darkGlassRim : colors.glass,
+    borderColor: colors.glassRim,
     backgroundColor: colors.glass,
     ...shadows.floating,
   },

@@ -1,5 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,7 @@ import {
 } from '@/geo/coordinate';
 import { type MapCamera, PLACEMENT_ZOOM, STREET_ZOOM, WORLD_CAMERA } from '@/geo/viewport';
 import { mapSnapshotOptions } from '@/hooks/map/mapQueries';
+import { useMapMarkers } from '@/hooks/map/useMapMarkers';
 import { useUserLocation } from '@/hooks/map/useUserLocation';
 import { type MapHandle, useServices } from '@/services';
 import { createStyles } from '@/styles';
@@ -21,6 +22,9 @@ import { PIN_TIP_MARGINS, PinImage } from './PinImage';
 
 /** In a wider view the pin's tip covers more than about 20 m. */
 const MIN_CONFIRM_ZOOM = 12;
+
+/** Sets the moving pin apart from the others. */
+const PIN_SCALE = 1.5;
 
 interface PinPlacementModalProps {
   isVisible: boolean;
@@ -51,7 +55,7 @@ function PinPlacement({
   const { t } = useTranslation('map');
   const styles = useStyles();
   const { MapView } = useServices().mapRenderer;
-  const queryClient = useQueryClient();
+  const { data: snapshot } = useQuery(mapSnapshotOptions);
   const { userLocation } = useUserLocation(true);
   const mapRef = useRef<MapHandle>(null);
   const hasPositionRef = useRef(initialCoordinate !== null);
@@ -59,12 +63,18 @@ function PinPlacement({
   const [camera, setCamera] = useState<MapCamera>(() =>
     initialCoordinate
       ? { center: initialCoordinate, zoom: PLACEMENT_ZOOM }
-      : (queryClient.getQueryData(mapSnapshotOptions.queryKey)?.camera ?? WORLD_CAMERA),
+      : (snapshot?.camera ?? WORLD_CAMERA),
   );
   const [isMoving, setIsMoving] = useState(false);
   // Null while the field shows the map's centre.
   const [typedText, setTypedText] = useState<string | null>(null);
   const [isErrorVisible, setIsErrorVisible] = useState(false);
+
+  // Without tiles, the cached pins are the only landmarks.
+  const landmarkPins = camera.zoom >= STREET_ZOOM ? snapshot?.contents.pins : undefined;
+  const { markers } = useMapMarkers(
+    useMemo(() => ({ pins: landmarkPins ?? [], clusters: [] }), [landmarkPins]),
+  );
 
   useEffect(() => {
     if (!userLocation || hasPositionRef.current) return;
@@ -111,6 +121,7 @@ function PinPlacement({
             onSubmitEditing={showTypedCoordinate}
             keyboardType="numbers-and-punctuation"
             returnKeyType="go"
+            maxFontSizeMultiplier={1.4}
             selectTextOnFocus
             autoCorrect={false}
           />
@@ -127,6 +138,7 @@ function PinPlacement({
         <MapView
           ref={mapRef}
           initialCamera={camera}
+          markers={markers}
           userLocation={userLocation}
           onGestureStart={() => {
             hasPositionRef.current = true;
@@ -140,10 +152,10 @@ function PinPlacement({
           }}
         />
         <View style={styles.pin}>
-          <PinImage name={pinImageName} />
+          <PinImage name={pinImageName} scale={PIN_SCALE} />
         </View>
         <View style={styles.hint}>
-          <Text variant="captionStrong" color="onDeep" align="center">
+          <Text variant="captionStrong" color="onDeep" align="center" maxFontSizeMultiplier={1.3}>
             {t(needsZoom ? 'placement.zoomHint' : 'placement.hint')}
           </Text>
         </View>
@@ -175,7 +187,14 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  pin: { position: 'absolute', left: '50%', top: '50%', ...PIN_TIP_MARGINS, pointerEvents: 'none' },
+  pin: {
+    position: 'absolute',
+    left: '50%',
+    top: '50%',
+    marginLeft: PIN_TIP_MARGINS.marginLeft * PIN_SCALE,
+    marginTop: PIN_TIP_MARGINS.marginTop * PIN_SCALE,
+    pointerEvents: 'none',
+  },
   hint: {
     alignSelf: 'center',
     margin: spacing.ms,

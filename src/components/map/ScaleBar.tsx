@@ -22,12 +22,17 @@ export function ScaleBar({ camera, bottom }: { camera: MapCamera; bottom: number
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
   container: {
     position: 'absolute',
     right: spacing.md,
     marginBottom: spacing.sm,
     alignItems: 'flex-end',
+    paddingHorizontal: 6,
+    paddingTop: 2,
+    paddingBottom: 5,
+    borderRadius: radii.sm,
+    backgroundColor: colors.glass,
     pointerEvents: 'none',
   },
   bar: { height: 6, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.heading },

@@ -16,7 +16,6 @@ import {
 import { createStyles, spacing, useTheme } from '@/styles';
 
 const SHUTTER_SIZE = 80;
-const TOP_BAR_HEIGHT = 64;
 
 interface CaptureViewProps {
   hint: string;
@@ -72,12 +71,7 @@ export function CaptureView({ hint, onCapture }: CaptureViewProps) {
   }
 
   return (
-    <View
-      style={[
-        styles.container,
-        { paddingTop: insets.top + TOP_BAR_HEIGHT, paddingBottom: insets.bottom + spacing.lg },
-      ]}
-    >
+    <View style={[styles.container, { paddingBottom: insets.bottom + spacing.md }]}>
       <camera.Viewfinder
         ref={viewfinderRef}
         isActive={isFocused && isForeground}
@@ -110,7 +104,7 @@ export function CaptureView({ hint, onCapture }: CaptureViewProps) {
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  container: { flex: 1, alignItems: 'center', gap: spacing.lg },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: spacing.md },
   failure: {
     flex: 1,
     alignItems: 'center',
@@ -118,16 +112,17 @@ const useStyles = createStyles(({ colors, radii }) => ({
     gap: spacing.md,
     padding: spacing.xl,
   },
+  // Centred on the photo, not between the controls, so that a centre crop keeps the leaf.
   frameArea: {
-    flex: 1,
-    alignSelf: 'stretch',
+    position: 'absolute',
+    inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
   frame: {
     width: '76%',
-    maxHeight: '100%',
+    maxHeight: '42%',
     aspectRatio: 0.85,
     borderWidth: 3,
     borderColor: colors.onDeep,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TreeSummary } from '@/api/trees';
-import { ChipRow, Icon, PressableScale, Text } from '@/components/base';
+import { ChipRow, Icon, PressableScale, SectionHeader, Text } from '@/components/base';
 import { TreePhoto } from '@/components/trees/TreePhoto';
 import type { Coordinate } from '@/geo/coordinate';
 import { useFormat } from '@/hooks';
@@ -28,9 +28,7 @@ export function NearbyTreesRow({ position, selectedTreeId, onSelect }: NearbyTre
   if (nearbyTrees.length === 0) return null;
   return (
     <View style={styles.section}>
-      <Text role="heading" variant="overline">
-        {t('nearby.title')}
-      </Text>
+      <SectionHeader variant="overline" title={t('nearby.title')} detail={t('nearby.detail')} />
       <ChipRow>
         {nearbyTrees.map(({ tree, distanceMetres }) => {
           const isSelected = tree.id === selectedTreeId;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { TreeSummary } from '@/api/trees';
 import { Text } from '@/components/base';
 import { useLanguage } from '@/hooks';
+import { useIsNarrow } from '@/hooks/map/useIsNarrow';
 import { MAX_PHOTO_COUNT, type ScanDraft } from '@/hooks/scan/useScanDraft';
 import { useTreeName } from '@/hooks/trees/useTreeName';
 
@@ -13,16 +14,18 @@ interface ResultHeadingProps {
 }
 
 export function ResultHeading({
-  draft: { recognition, photoUris },
+  draft: { choice, recognition, photoUris },
   targetTree,
 }: ResultHeadingProps) {
   const { t } = useTranslation('scan');
   const language = useLanguage();
+  const isNarrow = useIsNarrow();
   const getTreeName = useTreeName();
 
   const getTexts = (): [title: string, message: string] => {
     const { status, result } = recognition;
     if (targetTree) return [getTreeName(targetTree), t('result.firstPhoto')];
+    if (!result && choice.type !== 'pending') return [t('result.title'), t('result.chosen')];
     if (!result) {
       const title = t(status === 'loading' ? 'result.loadingTitle' : 'result.pendingTitle');
       return [title, t(`result.${status === 'done' ? 'compare' : status}`)];
@@ -38,7 +41,7 @@ export function ResultHeading({
   const [title, message] = getTexts();
   return (
     <View aria-live="polite">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isNarrow ? 'section' : 'title'}>
         {title}
       </Text>
       <Text variant="caption">{message}</Text>

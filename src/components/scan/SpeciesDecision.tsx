@@ -81,11 +81,7 @@ export function SpeciesDecision({ draft, onAddPhoto }: SpeciesDecisionProps) {
           />
         )}
         {recognition.result?.isPlant === false && (
-          <Action
-            label={t('tryAnotherPhoto')}
-            icon="camera-retake-outline"
-            onPress={draft.clearPhotos}
-          />
+          <Action label={t('tryAnotherPhoto')} icon="restore" onPress={draft.clearPhotos} />
         )}
         <Action
           label={t('searchSpecies')}

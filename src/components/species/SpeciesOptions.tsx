@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { OptionRow, ProgressBar, Text } from '@/components/base';
 import { useFormat, useLanguage } from '@/hooks';
 import { useSpeciesCatalogue } from '@/hooks/species/useSpeciesCatalogue';
-import { createStyles } from '@/styles';
+import { createStyles, useHasLargeText } from '@/styles';
 
 import { LeafTile } from './LeafTile';
 
@@ -27,6 +27,7 @@ export function SpeciesOptions({ options, selectedTaxonId, onSelect }: SpeciesOp
   const styles = useStyles();
   const language = useLanguage();
   const { formatPercent } = useFormat();
+  const isStacked = useHasLargeText();
   const { getSpecies } = useSpeciesCatalogue();
 
   return (
@@ -34,14 +35,18 @@ export function SpeciesOptions({ options, selectedTaxonId, onSelect }: SpeciesOp
       {options.map(({ taxonId, confidence, name }) => {
         const species = getSpecies(taxonId);
         const isSelected = taxonId === selectedTaxonId;
+        const percentage = confidence === undefined ? undefined : formatPercent(confidence);
+        const leaf = <LeafTile species={species} isOnTint={isSelected} />;
         return (
           <OptionRow
             key={taxonId}
             title={species?.names[language] ?? name ?? t('tree')}
-            description={species?.scientificName}
+            description={[species?.scientificName, isStacked && percentage]
+              .filter(Boolean)
+              .join(' · ')}
             isDescriptionItalic
-            value={confidence === undefined ? undefined : formatPercent(confidence)}
-            leading={<LeafTile species={species} isOnTint={isSelected} />}
+            value={isStacked ? undefined : percentage}
+            leading={leaf}
             isSelected={isSelected}
             onPress={() => onSelect(taxonId)}
           >
@@ -54,6 +59,7 @@ export function SpeciesOptions({ options, selectedTaxonId, onSelect }: SpeciesOp
                 />
               </View>
             )}
+            {isStacked && <View style={styles.bar}>{leaf}</View>}
             {species && (
               <Text variant="caption" color="text" style={styles.hint}>
                 {species.hints[language]}

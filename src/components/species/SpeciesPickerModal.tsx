@@ -17,7 +17,7 @@ import {
 import { useLanguage } from '@/hooks';
 import { useSpeciesQuery } from '@/hooks/species/useSpeciesCatalogue';
 import { searchSpecies } from '@/species/searchSpecies';
-import { createStyles } from '@/styles';
+import { createStyles, useHasLargeText } from '@/styles';
 
 import { LeafTile } from './LeafTile';
 
@@ -120,6 +120,7 @@ function SpeciesPicker({
 
 function SpeciesRow({ species, onPress }: { species: Species; onPress: () => void }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const name = species.names[useLanguage()];
   return (
     <Pressable
@@ -128,7 +129,7 @@ function SpeciesRow({ species, onPress }: { species: Species; onPress: () => voi
       onPress={onPress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      <LeafTile species={species} size={48} />
+      {!hasLargeText && <LeafTile species={species} size={48} />}
       <View style={styles.texts}>
         <Text variant="button">{name}</Text>
         <Text variant="caption" isItalic>

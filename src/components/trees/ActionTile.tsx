@@ -63,7 +63,6 @@ export function ActionTile({
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 56,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm,
@@ -73,8 +72,9 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  wide: { flexGrow: 3, justifyContent: 'center' },
+  wide: { flexGrow: 3, justifyContent: 'center', paddingHorizontal: spacing.sm },
   primary: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: 0.45 },
-  icon: { height: 26, justifyContent: 'center' },
+  // Wider than most labels, which gives those tiles one width.
+  icon: { width: 48, height: 26, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Card, Icon, type IconName, Tag, Text } from '@/components/base';
-import { createStyles, type Tone } from '@/styles';
+import { createStyles, type Tone, useHasLargeText } from '@/styles';
 
 import { TreePhoto } from './TreePhoto';
 
@@ -21,12 +21,13 @@ interface OwnTreeRowProps {
 
 export function OwnTreeRow({ tree, name, caption, tag, onPress }: OwnTreeRowProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       padding="sm"
       accessibilityLabel={[name, caption, tag?.label].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.row}
+      style={[styles.row, hasLargeText && styles.stacked]}
     >
       <TreePhoto
         isThumbnail
@@ -34,18 +35,19 @@ export function OwnTreeRow({ tree, name, caption, tag, onPress }: OwnTreeRowProp
         speciesTaxonId={tree.speciesTaxonId}
         style={styles.photo}
       />
-      <View style={styles.texts}>
+      <View style={!hasLargeText && styles.texts}>
         <Text variant="subtitle">{name}</Text>
         <Text variant="caption">{caption}</Text>
         {tag && <Tag {...tag} style={styles.tag} />}
       </View>
-      <Icon name="chevron-right" color="muted" />
+      {!hasLargeText && <Icon name="chevron-right" color="muted" />}
     </Card>
   );
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   photo: { width: 72, height: 72, borderRadius: radii.control },
   texts: { flex: 1 },
   tag: { marginTop: spacing.xs, paddingVertical: 2 },

@@ -1,7 +1,8 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { type Coordinate, getDistanceMetres } from '@/geo/coordinate';
+import { getDistanceMetres } from '@/geo/coordinate';
 import {
   getCameraForFix,
   type MapCamera,
@@ -12,6 +13,7 @@ import {
 } from '@/geo/viewport';
 import { useQueueItems } from '@/hooks/queue';
 import { toQueuedPin } from '@/map/mapPins';
+import type { TabScreenProps } from '@/navigation/types';
 import { type LocationFix, type MapHandle, useServices } from '@/services';
 
 import { mapSnapshotOptions } from './mapQueries';
@@ -30,13 +32,12 @@ interface MapCameraState {
 }
 
 /**
- * Opens on the cached map, then follows the user until they move the map. It also moves to each
- * new `target` and to each item that the user adds.
+ * Opens on the cached map, then follows the user until they move the map. It also moves to the
+ * route's coordinate and to each item that the user adds.
  */
-export function useMapCamera(
-  userLocation: LocationFix | null,
-  target: Partial<Coordinate> | undefined,
-): MapCameraState {
+export function useMapCamera(userLocation: LocationFix | null): MapCameraState {
+  const navigation = useNavigation<TabScreenProps<'Map'>['navigation']>();
+  const { params: target } = useRoute<TabScreenProps<'Map'>['route']>();
   const { clock } = useServices();
   const queryClient = useQueryClient();
   const mapRef = useRef<MapHandle>(null);
@@ -73,14 +74,14 @@ export function useMapCamera(
     if (userLocation) handleUserMove(userLocation);
   }, [userLocation]);
 
-  const showTarget = useEffectEvent(({ lat, lng }: Partial<Coordinate>) => {
+  const showTarget = useEffectEvent(() => {
     // A link gives its parameters as text.
-    const center = { lat: Number(lat), lng: Number(lng) };
-    if (Number.isFinite(center.lat + center.lng)) moveCamera({ center, zoom: PLACEMENT_ZOOM });
+    const center = { lat: Number(target?.lat), lng: Number(target?.lng) };
+    if (!Number.isFinite(center.lat + center.lng)) return;
+    moveCamera({ center, zoom: PLACEMENT_ZOOM });
+    navigation.setParams({ lat: undefined, lng: undefined });
   });
-  useEffect(() => {
-    if (target) showTarget(target);
-  }, [target]);
+  useEffect(() => showTarget(), [target]);
 
   const newestItem = useQueueItems()[0];
   const showNewestItem = useEffectEvent(() => {

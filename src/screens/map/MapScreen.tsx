@@ -25,7 +25,10 @@ import type { TabScreenProps } from '@/navigation/types';
 import { useServices } from '@/services';
 import { createStyles, spacing } from '@/styles';
 
-const CLUSTER_ZOOM_STEP = 2;
+/** Wide views take larger steps, so that a town is a few taps from the world. */
+function getClusterZoom(zoom: number): number {
+  return zoom + (zoom < 11 ? 4 : 2);
+}
 
 /** Waits for the persisted cache, because the map opens at the cached camera. */
 export function MapScreen(props: TabScreenProps<'Map'>) {
@@ -33,14 +36,14 @@ export function MapScreen(props: TabScreenProps<'Map'>) {
   return <View style={styles.screen}>{!useIsRestoring() && <LiveMap {...props} />}</View>;
 }
 
-function LiveMap({ navigation, route }: TabScreenProps<'Map'>) {
+function LiveMap({ navigation }: TabScreenProps<'Map'>) {
   const { t } = useTranslation('map');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { MapView } = useServices().mapRenderer;
   const { userLocation, requestPermission } = useUserLocation(useIsFocused());
   const { mapRef, initialCamera, viewport, setViewport, moveCamera, followUser, stopFollowing } =
-    useMapCamera(userLocation, route.params);
+    useMapCamera(userLocation);
   const [filter, setFilter] = useState(EMPTY_MAP_FILTER);
   const { query, layout } = useMapContents(viewport, filter);
   const { markers, clusters } = useMapMarkers(layout);
@@ -62,12 +65,13 @@ function LiveMap({ navigation, route }: TabScreenProps<'Map'>) {
     const cluster = layout.clusters.find(({ id }) => id === clusterId);
     if (!cluster || !viewport) return;
     if (isClusterInseparable(cluster, MAX_ZOOM - 1)) setOverlappingPins(cluster.pins);
-    else moveCamera({ center: cluster.coordinate, zoom: viewport.zoom + CLUSTER_ZOOM_STEP });
+    else moveCamera({ center: cluster.coordinate, zoom: getClusterZoom(viewport.zoom) });
   };
 
   return (
     <>
       <View style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
+        <View style={styles.statusBarScrim} />
         <MapTopBar />
         <MapFilterChips filter={filter} onChange={setFilter} />
         <MapStatus
@@ -121,6 +125,15 @@ function LiveMap({ navigation, route }: TabScreenProps<'Map'>) {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.background },
+  // Keeps the status bar legible over pins.
+  statusBarScrim: {
+    position: 'absolute',
+    top: -1,
+    left: 0,
+    right: 0,
+    height: 1,
+    boxShadow: `0 0 32px 36px ${colors.glass}`,
+  },
   top: { zIndex: 1, gap: spacing.xs, pointerEvents: 'box-none' },
   bottom: {
     zIndex: 1,

@@ -94,7 +94,7 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>) {
         <View style={styles.spacer}>
           {!isCapturing && (
             <IconButton
-              icon="camera-retake-outline"
+              icon="restore"
               variant="darkGlass"
               accessibilityLabel={t('retake')}
               onPress={draft.clearPhotos}

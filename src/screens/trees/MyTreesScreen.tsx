@@ -13,7 +13,7 @@ import {
   SkeletonList,
 } from '@/components/base';
 import { OwnTreeRow, type OwnTreeTag } from '@/components/trees/OwnTreeRow';
-import { useFormat } from '@/hooks';
+import { useFormat, useScanAction } from '@/hooks';
 import { useUnsentItems } from '@/hooks/queue';
 import { useOwnPlantingsQuery, useOwnTreesQuery } from '@/hooks/trees/treeQueries';
 import { useTreeName } from '@/hooks/trees/useTreeName';
@@ -70,9 +70,10 @@ function TreeList({ relation }: { relation: TreeRelation }) {
       ? { label: t('mine.guardedTag'), icon: 'shield-check', tone: 'primary' }
       : undefined;
   };
-  const openNextStep = () => {
-    if (relation === 'scanned') navigation.navigate('Scan');
-    else navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
+  const scanAction = useScanAction();
+  const mapAction = {
+    label: t('mine.guarded.action'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true }),
   };
 
   return (
@@ -94,7 +95,7 @@ function TreeList({ relation }: { relation: TreeRelation }) {
           illustration={relation === 'scanned' ? 'camera' : 'emptyMap'}
           title={t(`mine.${relation}.emptyTitle`)}
           message={t(`mine.${relation}.emptyMessage`)}
-          action={{ label: t(`mine.${relation}.action`), onPress: openNextStep }}
+          action={relation === 'scanned' ? scanAction : mapAction}
         />
       }
     />

@@ -1,5 +1,7 @@
 export const lightMapColors = {
   ground: '#E8F0E2',
+  land: '#E8F0E2',
+  sea: '#BFDFEC',
   gridLine: '#D8E5D1',
   gridMark: '#B7CEAE',
   cluster: '#2E7D32',
@@ -15,6 +17,8 @@ export type MapColors = typeof lightMapColors;
 const darkMapColors: MapColors = {
   ...lightMapColors,
   ground: '#131D16',
+  land: '#1F3024',
+  sea: '#0E1C24',
   gridLine: '#1B281F',
   gridMark: '#2F4535',
   clusterHalo: 'rgba(129, 199, 132, 0.22)',

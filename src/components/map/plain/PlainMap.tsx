@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import type { MapViewProps } from '@/services';
 
 import { ScaleBar } from '../ScaleBar';
+import { CoastlineLayer, MAX_COASTLINE_ZOOM } from './CoastlineLayer';
 import { createMapGesture } from './createMapGesture';
 import { GridBackground } from './GridBackground';
 import { PlainMarkers } from './PlainMarkers';
@@ -27,6 +28,9 @@ export function MapCanvas({
   const canvas = (
     <View testID="map" collapsable={false} style={styles.canvas} onLayout={camera.handleLayout}>
       <GridBackground camera={camera} />
+      {camera.size.width > 0 && camera.idleCamera.zoom < MAX_COASTLINE_ZOOM && (
+        <CoastlineLayer camera={camera} />
+      )}
       {children}
       <PlainMarkers values={camera.values} {...markerProps} />
       {isInteractive && <ScaleBar camera={camera.idleCamera} bottom={bottomInset} />}
