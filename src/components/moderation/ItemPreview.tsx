@@ -4,18 +4,17 @@ import { View } from 'react-native';
 import type { ModeratedItem } from '@/api/moderation';
 import { Icon, PressableScale, RemotePhoto, Text } from '@/components/base';
 import { AudioPlayerBar } from '@/components/stories/AudioPlayerBar';
-import { TreePhoto } from '@/components/trees/TreePhoto';
 import { useModeratedItem } from '@/hooks/moderation/useModeratedItem';
 import { useServices } from '@/services';
 import { createStyles } from '@/styles';
 
-/** The content that a moderator judges: photo, text or recording. */
+/** The content that a moderator judges: the uncropped photo, the text or the recording. */
 export function ItemPreview({ item }: { item: ModeratedItem }) {
   const { t } = useTranslation('moderation');
   const styles = useStyles();
   const { config } = useServices();
   const { title, byline, openItem } = useModeratedItem(item);
-  const { itemType, photoKey, speciesTaxonId, text, audioKey, durationSec } = item;
+  const { itemType, photoKey, text, audioKey, durationSec } = item;
 
   return (
     <>
@@ -24,11 +23,7 @@ export function ItemPreview({ item }: { item: ModeratedItem }) {
         onPress={openItem}
         style={styles.preview}
       >
-        {itemType === 'tree' ? (
-          <TreePhoto photoKey={photoKey} speciesTaxonId={speciesTaxonId} style={styles.photo} />
-        ) : (
-          photoKey && <RemotePhoto photoKey={photoKey} style={styles.photo} />
-        )}
+        {photoKey && <RemotePhoto photoKey={photoKey} contentFit="contain" style={styles.photo} />}
         <View style={styles.heading}>
           <View style={styles.texts}>
             <Text variant="overline">{t(`itemTypes.${itemType}`)}</Text>
@@ -52,7 +47,7 @@ export function ItemPreview({ item }: { item: ModeratedItem }) {
 
 const useStyles = createStyles(({ radii, spacing }) => ({
   preview: { gap: spacing.sm },
-  photo: { aspectRatio: 16 / 9, marginBottom: spacing.xs, borderRadius: radii.control },
+  photo: { aspectRatio: 4 / 3, marginBottom: spacing.xs, borderRadius: radii.control },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
 }));

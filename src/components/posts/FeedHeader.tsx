@@ -5,7 +5,7 @@ import type { FeedScope } from '@/api/posts';
 import { Avatar } from '@/components/art';
 import { Card, Chip, ChipRow, IconBadge, Notice, Text } from '@/components/base';
 import { useSession } from '@/hooks';
-import { createStyles } from '@/styles';
+import { createStyles, useHasLargeText } from '@/styles';
 
 const SCOPES: FeedScope[] = ['city', 'friends'];
 
@@ -18,6 +18,7 @@ export function FeedHeader({ selectedScope, onSelectScope }: FeedHeaderProps) {
   const { t } = useTranslation('posts');
   const styles = useStyles();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const { user } = useSession();
   return (
     <>
@@ -38,11 +39,11 @@ export function FeedHeader({ selectedScope, onSelectScope }: FeedHeaderProps) {
         onPress={() => navigation.navigate('PostComposer')}
         style={styles.prompt}
       >
-        <Avatar userId={user.id} size={40} />
+        {!hasLargeText && <Avatar userId={user.id} size={40} />}
         <Text variant="button" color="onDeep" style={styles.promptText}>
           {t('prompt')}
         </Text>
-        <IconBadge icon="pencil" />
+        <IconBadge icon="pencil" isFilled />
       </Card>
       {selectedScope === 'city' && !user.homeArea && (
         <Notice

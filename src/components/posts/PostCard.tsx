@@ -8,6 +8,9 @@ import { useFormat, useUserName } from '@/hooks';
 import type { PostActions } from '@/hooks/posts/usePostActions';
 import { createStyles, MIN_TARGET_SIZE } from '@/styles';
 
+/** The byline shares its row with the avatar and two buttons. */
+const BYLINE_MAX_FONT_SCALE = 1.4;
+
 interface PostCardProps {
   post: Post;
   actions: PostActions;
@@ -28,6 +31,7 @@ export function PostCard({ post, actions, onOpen }: PostCardProps) {
       {post.photoKey && (
         <RemotePhoto
           photoKey={post.photoKey}
+          contentFit={onOpen ? 'cover' : 'contain'}
           accessibilityLabel={onOpen ? undefined : t('photo', { name })}
           style={[styles.photo, !onOpen && styles.detailPhoto]}
         />
@@ -40,8 +44,10 @@ export function PostCard({ post, actions, onOpen }: PostCardProps) {
       <View style={styles.header}>
         <Avatar userId={post.author.id} size={40} />
         <View style={styles.byline}>
-          <Text variant="button">{post.isOwn ? t('you', { name }) : name}</Text>
-          <Text variant="caption">
+          <Text variant="button" maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
+            {post.isOwn ? t('you', { name }) : name}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={BYLINE_MAX_FONT_SCALE}>
             {onOpen
               ? formatRelativeTime(post.createdAt)
               : `${formatDate(post.createdAt)} · ${formatTime(post.createdAt)}`}

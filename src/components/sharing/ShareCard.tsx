@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Illustration, Logo, TreePortrait } from '@/components/art';
+import { Logo, TreePortrait } from '@/components/art';
 import { Gradient, QrCode, RemotePhoto, Text } from '@/components/base';
 import type { TextProps } from '@/components/base/Text';
 import { createStyles, useTheme } from '@/styles';
@@ -29,16 +29,7 @@ export function ShareCard({ ref, item, url, onPhotoLoadEnd }: ShareCardProps) {
   const { t } = useTranslation(['sharing', 'common']);
   const { colors } = useTheme();
   const styles = useStyles();
-  const drawing =
-    item.type === 'post' ? (
-      <Illustration name="posts" size={140} />
-    ) : (
-      <TreePortrait
-        crownForm={item.crownForm ?? null}
-        hasBackdrop
-        style={StyleSheet.absoluteFill}
-      />
-    );
+  const crownForm = item.crownForm ?? (item.type === 'tree' ? null : 'oak');
 
   return (
     <View ref={ref} collapsable={false} style={styles.card}>
@@ -46,7 +37,10 @@ export function ShareCard({ ref, item, url, onPhotoLoadEnd }: ShareCardProps) {
       <View style={styles.sheet}>
         <RemotePhoto
           photoKey={item.photoKey}
-          fallback={drawing}
+          isAnimated={false}
+          fallback={
+            <TreePortrait crownForm={crownForm} hasBackdrop style={StyleSheet.absoluteFill} />
+          }
           onLoadEnd={onPhotoLoadEnd}
           style={styles.photo}
         />
@@ -92,8 +86,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     paddingTop: 64,
     paddingBottom: 56,
     backgroundColor: colors.deepGreen,
-    // Keeps the gradient, whose zIndex is negative, above this view's own background.
-    zIndex: 0,
   },
   sheet: {
     flex: 1,

@@ -5,12 +5,15 @@ import { EmptyState, IconBadge, ListRow, PagedList, Screen } from '@/components/
 import { DECISION_ICONS, isDestructiveAction } from '@/components/moderation/decisionActions';
 import { useFormat } from '@/hooks';
 import { useDecisionsQuery } from '@/hooks/moderation/moderationQueries';
+import { useOpenItem } from '@/hooks/moderation/useOpenItem';
 
 function DecisionRow({ decision }: { decision: Decision }) {
   const { t } = useTranslation('moderation');
   const { formatRelativeTime } = useFormat();
-  const { action, itemType, moderator, createdAt } = decision;
+  const openItem = useOpenItem();
+  const { action, itemType, itemId, moderator, createdAt } = decision;
   const moderatorName = moderator?.displayName ?? t('decisions.formerModerator');
+  const hasScreen = action !== 'remove' && itemType !== 'story';
   return (
     <ListRow
       leading={
@@ -21,6 +24,7 @@ function DecisionRow({ decision }: { decision: Decision }) {
       }
       title={t(`outcomes.${action}`, { item: t(`itemTypes.${itemType}`) })}
       subtitle={`${moderatorName} · ${formatRelativeTime(createdAt)}`}
+      onPress={hasScreen ? () => openItem(itemType, itemId) : undefined}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isRefusal } from '@/api/errors';
 import { Button, QueryState, Screen, SkeletonList } from '@/components/base';
 import { PostCard } from '@/components/posts/PostCard';
 import { PostSheets } from '@/components/posts/PostSheets';
@@ -11,22 +12,23 @@ export function PostDetailScreen({ navigation, route }: RootScreenProps<'PostDet
   const { t } = useTranslation(['posts', 'common']);
   const postQuery = usePostQuery(route.params.postId);
   const actions = usePostActions(() => navigation.goBack());
+  const availablePost = isRefusal(postQuery.error) ? undefined : postQuery.data;
 
   return (
-    <Screen title={t('title')}>
+    <Screen
+      title={t('title')}
+      footer={
+        availablePost?.isHidden === false && (
+          <Button
+            label={t('common:share')}
+            icon="share-variant"
+            onPress={() => actions.sharePost(availablePost)}
+          />
+        )
+      }
+    >
       <QueryState query={postQuery} skeleton={<SkeletonList rowCount={1} rowHeight={360} />}>
-        {(post) => (
-          <>
-            <PostCard post={post} actions={actions} />
-            {!post.isHidden && (
-              <Button
-                label={t('common:share')}
-                icon="share-variant"
-                onPress={() => actions.sharePost(post)}
-              />
-            )}
-          </>
-        )}
+        {(post) => <PostCard post={post} actions={actions} />}
       </QueryState>
       <PostSheets actions={actions} />
     </Screen>
