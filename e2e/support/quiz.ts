@@ -20,7 +20,9 @@ export async function startQuiz<Game extends 'waste' | 'leaf' | 'size'>(
     (response) => response.url().endsWith('/games/runs') && response.request().method() === 'POST',
   );
   await page.getByRole('button', { name: t('games:play'), exact: true }).click();
-  const { setup } = await (await startResponse).json();
+  const response = await startResponse;
+  expect(response.ok(), await response.text()).toBe(true);
+  const { setup } = await response.json();
   expect(setup.game).toBe(game);
   await waitForRound(page, setup.rounds[0], t);
   return setup;

@@ -5,7 +5,7 @@ import hedgehog from '@assets/games/waste/hedgehog.png';
 
 import { Card, ProgressBar, Text } from '@/components/base';
 import { Picture } from '@/games/quiz/Picture';
-import { createStyles, lightTheme } from '@/styles';
+import { createStyles, lightTheme, useHasLargeText } from '@/styles';
 
 interface AtlasProgressCardProps {
   foundCount: number;
@@ -15,6 +15,7 @@ interface AtlasProgressCardProps {
 export function AtlasProgressCard({ foundCount, kindCount }: AtlasProgressCardProps) {
   const { t } = useTranslation('quiz');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Card variant="deep" style={styles.card}>
       <View style={styles.progress}>
@@ -36,9 +37,11 @@ export function AtlasProgressCard({ foundCount, kindCount }: AtlasProgressCardPr
           </Text>
         )}
       </View>
-      <View style={styles.mascot}>
-        <Picture source={hedgehog} size={42} style={styles.hedgehog} />
-      </View>
+      {!hasLargeText && (
+        <View style={styles.mascot}>
+          <Picture source={hedgehog} size={42} style={styles.hedgehog} />
+        </View>
+      )}
     </Card>
   );
 }

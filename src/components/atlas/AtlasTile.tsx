@@ -61,9 +61,9 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   label: {
     alignSelf: 'stretch',
     marginVertical: 'auto',
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     fontSize: 12,
-    letterSpacing: -0.2,
+    letterSpacing: -0.3,
     lineHeight: 15,
   },
 }));

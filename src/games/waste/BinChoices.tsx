@@ -74,7 +74,7 @@ export function BinChoices(props: BinChoicesProps) {
 const styles = StyleSheet.create({
   grid: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { justifyContent: 'flex-start', paddingTop: 10, paddingBottom: spacing.xs },
+  tile: { justifyContent: 'flex-start', padding: spacing.xs, paddingTop: 10 },
   compactTile: { justifyContent: 'flex-start', paddingTop: spacing.xs },
   label: { flexGrow: 1, justifyContent: 'center', minHeight: 32, paddingHorizontal: 2 },
   labelText: { lineHeight: 15, textAlign: 'center' },

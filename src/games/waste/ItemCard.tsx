@@ -52,7 +52,7 @@ export function ItemCard(props: ItemCardProps) {
   return (
     <PopIn style={[styles.card, isCompact ? styles.compactCard : styles.tallCard]}>
       <View style={styles.tail} />
-      <WasteKindPicture slug={round.slug} size={isCompact ? 64 : 104} />
+      <WasteKindPicture slug={round.slug} size={isCompact ? 64 : 90} />
       <View style={isCompact ? styles.compactTexts : styles.tallTexts}>
         <QuizText
           role="heading"
@@ -81,7 +81,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.surface,
     ...shadows.floating,
   },
-  tallCard: { width: 204, minHeight: 196, justifyContent: 'center', padding: spacing.ms },
+  tallCard: { width: 204, minHeight: 180, justifyContent: 'center', padding: spacing.ms },
   compactCard: { flexDirection: 'row', gap: spacing.sm, width: 272, padding: spacing.sm },
   tail: {
     position: 'absolute',
