@@ -13,6 +13,8 @@ interface RemotePhotoProps {
   /** A local file or a full URL. Takes precedence over `photoKey`. */
   uri?: string | null;
   isThumbnail?: boolean;
+  /** False shows the photo without a fade, as a view capture needs. */
+  isAnimated?: boolean;
   contentFit?: 'cover' | 'contain';
   /** Omit it when text beside the photo says the same. */
   accessibilityLabel?: string;
@@ -26,6 +28,7 @@ export function RemotePhoto({
   photoKey,
   uri,
   isThumbnail = false,
+  isAnimated = true,
   contentFit = 'cover',
   accessibilityLabel,
   fallback = <Icon name="image-off-outline" size={28} color="muted" />,
@@ -55,7 +58,7 @@ export function RemotePhoto({
           source={source}
           recyclingKey={sourceUri}
           contentFit={contentFit}
-          transition={150}
+          transition={isAnimated ? 150 : 0}
           accessible={accessibilityLabel !== undefined}
           accessibilityLabel={accessibilityLabel ?? ''}
           onError={() => setFailedUri(sourceUri)}
