@@ -17,7 +17,7 @@ export function LeafQuestion({ species }: { species: LeafSpecies }) {
   return (
     <View style={isCompact ? styles.compactQuestion : styles.question}>
       <PopIn key={species} style={styles.tree}>
-        <Picture source={tree} size={isCompact ? 88 : 168} />
+        <Picture source={tree} size={isCompact ? 88 : 148} />
       </PopIn>
       <View aria-live="polite" style={styles.texts}>
         <View>
