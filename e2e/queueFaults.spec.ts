@@ -132,5 +132,5 @@ test('200 queued items become exactly 200 records when 30% of requests fail', as
 
   const { requests, dropped, delayed, cutOff } = network.counts;
   expect((100 * (dropped + delayed + cutOff)) / requests).toBeCloseTo(FAULT_PERCENTAGE, -1);
-  test.info().annotations.push({ type: 'requests', description: JSON.stringify(network.counts) });
+  console.log('Requests and injected faults:', network.counts);
 });

@@ -58,6 +58,13 @@ defineScene('reports/detail', async ({ openPhone, t }) => {
   return { page };
 });
 
+defineScene('reports/photo', async ({ openPhone, t }) => {
+  const { id } = await createReport(await createAccount(), { type: 'hazard' });
+  const { page } = await openPhone({ path: `/r/${id}` });
+  await pressButton(page, t('queue:detail.openPhoto'));
+  return { page };
+});
+
 defineScene('reports/detail-deleted', async ({ openPhone, t }) => {
   const account = await createAccount();
   const { id } = await createReport(account);

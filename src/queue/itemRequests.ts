@@ -1,19 +1,13 @@
 import { z } from 'zod';
 
 import type { ApiClient } from '@/api/client';
+import { uploadMediaFile } from '@/api/media';
 import type { Schemas } from '@/api/types';
 import type { MediaFiles } from '@/services/mediaFiles';
 
 import type { QueueItem } from './queueItem';
 
-/** Allows a 1 MB file on a 100 kbit/s connection. */
-export const MEDIA_UPLOAD_TIMEOUT_MS = 120_000;
-
-// The local file is deleted on the strength of these replies, so their shape is checked.
-const mediaKeySchema = z.union([
-  z.object({ photoKey: z.string() }).transform(({ photoKey }) => photoKey),
-  z.object({ audioKey: z.string() }).transform(({ audioKey }) => audioKey),
-]);
+// The local file is deleted on the strength of this reply, so its shape is checked.
 const storedRecordSchema = z.object({
   id: z.string(),
   award: z.object({ outcome: z.string() }).nullish(),
@@ -34,10 +28,7 @@ export async function uploadMedia(
     throw new MediaFileMissingError(`No file at mediaPath ${item.mediaPath}`);
   }
   const mediaType = item.kind === 'story' ? 'audio/mp4' : 'image/jpeg';
-  const form = new FormData();
-  await mediaFiles.appendToForm(form, 'file', uri, mediaType);
-  const response = await client.post('/media', form, { timeout: MEDIA_UPLOAD_TIMEOUT_MS });
-  return mediaKeySchema.parse(response.data);
+  return uploadMediaFile(client, mediaFiles, uri, mediaType);
 }
 
 type RecordRequest =

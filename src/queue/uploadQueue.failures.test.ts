@@ -1,8 +1,8 @@
+import { MEDIA_UPLOAD_TIMEOUT_MS } from '@/api/media';
 import { advanceTime, createQueueEnvironment, SAMPLE_PAYLOADS } from '@test/queueEnvironment';
 
 import type { Fault } from '../../dev/server/faults';
 import { settleResponse } from '../../dev/server/replies';
-import { MEDIA_UPLOAD_TIMEOUT_MS } from './itemRequests';
 
 const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 const SERVER_ERROR: Fault = { type: 'refuse', status: 503, code: 'DATABASE_UNAVAILABLE' };

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { Planting } from '@/api/plantings';
 import type { ReportType } from '@/api/reports';
 import { Illustration } from '@/components/art';
-import { Button, IconButton, Notice, RemotePhoto, Screen, Text } from '@/components/base';
+import { Button, IconButton, Notice, Screen, Text } from '@/components/base';
 import { LocationPreview } from '@/components/map/LocationPreview';
 import { FlagSheet } from '@/components/moderation/FlagSheet';
 import { QueueStatusCard } from '@/components/queue/QueueStatusCard';
@@ -19,7 +19,7 @@ import type { RootParamList } from '@/navigation/types';
 import type { QueueItem } from '@/queue';
 import { createStyles } from '@/styles';
 
-export const DETAIL_PHOTO_HEIGHT = 240;
+import { DetailPhoto } from './DetailPhoto';
 
 interface ItemDetailLayoutProps {
   screenTitle: string;
@@ -71,7 +71,7 @@ export function ItemDetailLayout({
   const shareControls = (
     <>
       {unsentItem && (
-        <Text variant="caption" align="center">
+        <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
           {t('detail.shareUnavailable')}
         </Text>
       )}
@@ -90,12 +90,11 @@ export function ItemDetailLayout({
       headerRight={unsentItem ? undefined : menuButton}
       footer={isPublic && shareControls}
     >
-      <RemotePhoto
+      <DetailPhoto
+        title={sharedItem.title}
         uri={localPhotoUri}
         photoKey={sharedItem.photoKey}
-        accessibilityLabel={t('form.photo')}
         fallback={<Illustration name={artName} />}
-        style={styles.photo}
       />
       <View style={styles.heading}>
         <Text role="heading" variant="title">
@@ -136,8 +135,7 @@ export function ItemDetailLayout({
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
-  photo: { height: DETAIL_PHOTO_HEIGHT, borderRadius: radii.hero },
+const useStyles = createStyles(({ spacing }) => ({
   heading: { gap: 2 },
   location: { gap: spacing.sm },
 }));

@@ -5,7 +5,7 @@ import { QueryState, Screen, Skeleton, SkeletonList } from '@/components/base';
 import type { RecordQuery } from '@/hooks/queue/useRecordQuery';
 import { useTheme } from '@/styles';
 
-import { DETAIL_PHOTO_HEIGHT } from './ItemDetailLayout';
+import { DETAIL_PHOTO_HEIGHT } from './DetailPhoto';
 
 interface ItemDetailLoaderProps<Data> {
   screenTitle: string;

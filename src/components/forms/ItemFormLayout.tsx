@@ -62,7 +62,13 @@ export function ItemFormLayout<Fields>({
         <>
           {/* The field with the error can be scrolled out of view. */}
           {isIncomplete && (
-            <Text role="alert" variant="captionStrong" color="error" align="center">
+            <Text
+              role="alert"
+              variant="captionStrong"
+              color="error"
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {t('form.incomplete')}
             </Text>
           )}

@@ -42,7 +42,7 @@ export function QueueItemActions({ item, onDiscarded }: QueueItemActionsProps) {
     if (queue.getSnapshot().connectionType === 'offline') showInfo(t('stillOffline'));
   }
 
-  function getMainAction(): ButtonProps | null {
+  function getMainAction(): ButtonProps {
     switch (status) {
       case 'refused':
         return { label: t('common:edit'), icon: 'pencil-outline', onPress: openEditor };
@@ -51,9 +51,9 @@ export function QueueItemActions({ item, onDiscarded }: QueueItemActionsProps) {
       case 'waitingForWifi':
         return { label: t('sendNow'), icon: 'send', onPress: sendNow, variant: 'primary' };
       case 'uploading':
-        return { label: t('sendNow'), onPress: sendNow, isLoading: true };
+        return { label: t('status.uploading'), onPress: sendNow, isLoading: true };
       case 'waitingForTree':
-        return null;
+        return { label: t('sendNow'), icon: 'send', onPress: sendNow, isDisabled: true };
       default:
         return { label: t('sendNow'), icon: 'send', onPress: sendNow };
     }
@@ -63,15 +63,13 @@ export function QueueItemActions({ item, onDiscarded }: QueueItemActionsProps) {
   const mainAction = getMainAction();
   return (
     <View style={styles.actions}>
-      {mainAction && (
-        <Button
-          variant="secondary"
-          size="small"
-          {...mainAction}
-          accessibilityLabel={t('actionLabel', { action: mainAction.label, title })}
-          style={styles.mainAction}
-        />
-      )}
+      <Button
+        variant="secondary"
+        size="small"
+        {...mainAction}
+        accessibilityLabel={t('actionLabel', { action: mainAction.label, title })}
+        style={styles.mainAction}
+      />
       <Button
         variant="ghost"
         size="small"

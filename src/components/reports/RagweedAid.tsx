@@ -3,15 +3,16 @@ import { View } from 'react-native';
 
 import { Illustration } from '@/components/art';
 import { Card, Text } from '@/components/base';
-import { createStyles } from '@/styles';
+import { createStyles, useHasLargeText } from '@/styles';
 
 const FEATURES = ['leaves', 'stem', 'flowers'] as const;
 
 export function RagweedAid() {
   const { t } = useTranslation('reports');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <Card padding="ms" style={styles.card}>
+    <Card padding="ms" style={[styles.card, !hasLargeText && styles.row]}>
       <Illustration name="ragweed" size={96} />
       <View style={styles.texts}>
         <Text role="heading" variant="button">
@@ -31,6 +32,7 @@ export function RagweedAid() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
-  texts: { flex: 1, gap: spacing.xs },
+  card: { gap: spacing.ms },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexShrink: 1, gap: spacing.xs },
 }));

@@ -38,7 +38,12 @@ export function WinnerCard({ winner }: { winner: Candidate }) {
       />
       <View style={styles.ribbon}>
         <Icon name="crown" size={16} color="onReward" />
-        <Text variant="small" color="onReward" style={styles.ribbonText}>
+        <Text
+          variant="small"
+          color="onReward"
+          maxFontSizeMultiplier={1.3}
+          style={styles.ribbonText}
+        >
           {t('winner')}
         </Text>
       </View>

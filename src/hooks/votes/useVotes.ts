@@ -17,7 +17,7 @@ const TREE_OF_THE_DAY_KEY = ['treeOfTheDay'];
 /** Also bounds the polling of a device whose clock is ahead of the server's. */
 const MIN_RESET_DELAY_MS = 60_000;
 
-/** Counts change in place, so that no row moves under a finger. A new candidate is refetched. */
+/** Counts change in place, so that no row moves under a finger. */
 export function useTreeOfTheDayQuery(): UseQueryResult<TreeOfTheDay> {
   const client = useApiClient();
   const queryClient = useQueryClient();
@@ -34,7 +34,12 @@ export function useTreeOfTheDayQuery(): UseQueryResult<TreeOfTheDay> {
   useLiveEvent('ready', refetchQuery);
   useLiveEvent('votesChanged', ({ treeId, voteCount }) => {
     const data = queryClient.getQueryData<TreeOfTheDay>(TREE_OF_THE_DAY_KEY);
-    if (!data?.candidates.some((candidate) => candidate.treeId === treeId)) return refetchQuery();
+    if (!data) return;
+    if (!data.candidates.some((candidate) => candidate.treeId === treeId)) {
+      // Every device gets every vote, so only a tree that can enter the list causes a request.
+      if (voteCount >= (data.candidates.at(-1)?.voteCount ?? 0)) refetchQuery();
+      return;
+    }
     queryClient.setQueryData<TreeOfTheDay>(TREE_OF_THE_DAY_KEY, {
       ...data,
       candidates: data.candidates.map((candidate) =>

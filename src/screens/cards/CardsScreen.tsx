@@ -11,7 +11,6 @@ import {
   PressableScale,
   Screen,
   Skeleton,
-  Text,
 } from '@/components/base';
 import { CardFace } from '@/components/cards/CardFace';
 import { useFormat, useNow } from '@/hooks';
@@ -35,12 +34,10 @@ export function CardsScreen({ navigation }: RootScreenProps<'Cards'>) {
   const { data: summary } = useCollectionSummaryQuery();
   const columnCount = width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
 
-  const summaryText = summary && summary.cardCount > 0 && (
-    <Text variant="caption" align="right" style={styles.summary}>
-      {t('cardCount', { count: summary.cardCount })} ·{' '}
-      {t('speciesCount', { count: summary.speciesCount })}
-    </Text>
-  );
+  const hasCards = summary !== undefined && summary.cardCount > 0;
+  const summaryText = hasCards
+    ? `${t('cardCount', { count: summary.cardCount })} · ${t('speciesCount', { count: summary.speciesCount })}`
+    : undefined;
   const emptyState = rarity ? (
     <EmptyState
       illustration="search"
@@ -61,8 +58,8 @@ export function CardsScreen({ navigation }: RootScreenProps<'Cards'>) {
   );
 
   return (
-    <Screen title={t('title')} headerRight={summaryText} isScrollable={false} hasPadding={false}>
-      {summary && summary.cardCount > 0 && (
+    <Screen title={t('title')} detail={summaryText} isScrollable={false} hasPadding={false}>
+      {hasCards && (
         <ChipRow isInsidePadding={false}>
           <Chip label={t('all')} isSelected={!rarity} onPress={() => setRarity(undefined)} />
           {RARITIES.map((option) => (
@@ -83,7 +80,9 @@ export function CardsScreen({ navigation }: RootScreenProps<'Cards'>) {
           numColumns={columnCount}
           ItemSeparatorComponent={null}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <CardCell card={item} />}
+          renderItem={({ item, index }) => (
+            <CardCell card={item} isNewest={index === 0 && !rarity} />
+          )}
           skeleton={<GridSkeleton />}
           empty={emptyState}
         />
@@ -92,19 +91,19 @@ export function CardsScreen({ navigation }: RootScreenProps<'Cards'>) {
   );
 }
 
-function CardCell({ card }: { card: CollectibleCard }) {
+function CardCell({ card, isNewest }: { card: CollectibleCard; isNewest: boolean }) {
   const { t } = useTranslation('cards');
   const styles = useStyles();
   const openCard = useOpenCard();
   const name = useTreeName()(card);
-  const isNew = useNow(NEW_CARD_AGE_MS) - Date.parse(card.craftedAt) < NEW_CARD_AGE_MS;
+  const isRecent = useNow(NEW_CARD_AGE_MS) - Date.parse(card.craftedAt) < NEW_CARD_AGE_MS;
   return (
     <PressableScale
       accessibilityLabel={`${name}, ${t(`rarity.${card.rarity}`)}`}
       onPress={() => openCard(card)}
       style={styles.cell}
     >
-      <CardFace card={card} isNew={isNew} />
+      <CardFace card={card} isNew={isNewest && isRecent} />
     </PressableScale>
   );
 }
@@ -125,7 +124,6 @@ function GridSkeleton() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  summary: { flexShrink: 1, maxWidth: '55%' },
   grid: { flex: 1, marginHorizontal: -spacing.ms / 2 },
   cell: { flexGrow: 1, paddingHorizontal: spacing.ms / 2, paddingBottom: spacing.ms },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },

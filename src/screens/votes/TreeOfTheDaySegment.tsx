@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { EmptyState, QueryState, SectionHeader, Skeleton, SkeletonList } from '@/components/base';
 import { CandidateRow } from '@/components/votes/CandidateRow';
 import { NoWinnerCard, WINNER_PICTURE_HEIGHT, WinnerCard } from '@/components/votes/WinnerCard';
-import { useFormat, usePullToRefresh, useRefetchOnFocus } from '@/hooks';
+import { useFormat, usePullToRefresh, useRefetchOnFocus, useScanAction } from '@/hooks';
 import { useTreeOfTheDayQuery } from '@/hooks/votes/useVotes';
 import { createStyles, useTheme } from '@/styles';
 
@@ -13,7 +12,7 @@ export function TreeOfTheDaySegment() {
   const { t } = useTranslation('votes');
   const { colors, radii } = useTheme();
   const styles = useStyles();
-  const navigation = useNavigation();
+  const scanAction = useScanAction();
   const { formatTime } = useFormat();
   const query = useTreeOfTheDayQuery();
   const { isRefreshing, onRefresh } = usePullToRefresh(query.refetch);
@@ -44,10 +43,7 @@ export function TreeOfTheDaySegment() {
             illustration="votes"
             title={t('empty.title')}
             message={t('empty.message')}
-            action={{
-              label: t('empty.action'),
-              onPress: () => navigation.navigate('Tabs', { screen: 'Map' }),
-            }}
+            action={scanAction}
           />
         }
       >
