@@ -106,18 +106,16 @@ def list_requests(session: Session, query: RequestQuery) -> list[dict[str, Any]]
     public_url = get_settings().public_url
     return [
         {
-            "service_request_id": str(report.id),
-            "status": REQUEST_STATUSES[report.status].value,
-            "service_name": SERVICE_TEXTS[report.type][0],
-            "service_code": report.type.value,
-            "description": report.note,
-            "requested_datetime": report.created_at.isoformat(timespec="seconds"),
-            "updated_datetime": (report.resolved_at or report.created_at).isoformat(
-                timespec="seconds"
-            ),
-            "lat": report.lat,
-            "long": report.lng,
-            "media_url": f"{public_url}/media/{report.photo_key}" if report.photo_key else None,
+            "service_request_id": str(report_id),
+            "status": REQUEST_STATUSES[status],
+            "service_name": SERVICE_TEXTS[report_type][0],
+            "service_code": report_type,
+            "description": note,
+            "requested_datetime": created_at.isoformat(timespec="seconds"),
+            "updated_datetime": (resolved_at or created_at).isoformat(timespec="seconds"),
+            "lat": lat,
+            "long": lng,
+            "media_url": f"{public_url}/media/{key}" if key else None,
         }
-        for report in reports
+        for report_id, status, report_type, note, created_at, resolved_at, lat, lng, key in reports
     ]
