@@ -28,7 +28,6 @@ const PERMISSION_TEXTS = {
   },
 };
 
-const { MAPBOX_TOKEN, SENTRY_DSN, SENTRY_PROJECT, META_APP_ID, EAS_PROJECT_ID } = process.env;
 const apiUrl = process.env.API_URL || 'http://localhost:8000';
 const publicUrl = process.env.PUBLIC_URL || apiUrl;
 
@@ -125,15 +124,15 @@ const config: ExpoConfig = {
       },
     ],
     // The plugin only uploads source maps, and fails the build without Sentry's credentials.
-    ...(SENTRY_PROJECT ? ['@sentry/react-native/expo'] : []),
+    ...(process.env.SENTRY_PROJECT ? ['@sentry/react-native/expo'] : []),
   ],
   extra: {
     apiUrl,
     publicUrl,
-    mapboxToken: MAPBOX_TOKEN,
-    sentryDsn: SENTRY_DSN,
-    metaAppId: META_APP_ID,
-    eas: { projectId: EAS_PROJECT_ID },
+    mapboxToken: process.env.MAPBOX_TOKEN,
+    sentryDsn: process.env.SENTRY_DSN,
+    metaAppId: process.env.META_APP_ID,
+    eas: { projectId: process.env.EAS_PROJECT_ID },
   },
 };
 

@@ -8,7 +8,9 @@
   overflow: auto;
   background: light-dark(#e9ecea, #151816);
   color: light-dark(#1b1b1b, #e3e9e4);
-  font: 14px/1.4 system-ui, sans-serif;
+  font:
+    14px/1.4 system-ui,
+    sans-serif;
 }
 
 .control-panel-page iframe {
@@ -59,7 +61,9 @@
 }
 
 .control-panel-page strong {
-  font: bold 18px ui-monospace, monospace;
+  font:
+    bold 18px ui-monospace,
+    monospace;
   user-select: all;
 }
 

@@ -5,7 +5,9 @@
   border: 0;
   border-radius: 16px;
   color-scheme: light dark;
-  font: 14px/1.4 system-ui, sans-serif;
+  font:
+    14px/1.4 system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
