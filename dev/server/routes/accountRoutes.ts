@@ -52,7 +52,7 @@ export function addAccountRoutes(
 
   router.on('put', '/me/home-area', ({ token, body }) => {
     const area = { neighbourhoodId: '871e15b71ffffff', cityId: body.cityId, countryCode: 'AT' };
-    const homeArea = { ...area, cityName: 'Vienna', changeableAt: new Date().toISOString() };
+    const homeArea = { ...area, centreLat: body.lat, centreLng: body.lng, cityName: 'Vienna', changeableAt: new Date().toISOString() };
     return Object.assign(getUserOrRefuse(database, token), area, { homeArea });
   });
 }

@@ -37,6 +37,13 @@ def test_home_area_holds_the_h3_cell_and_the_country(ranger):
     assert (home_area["cityName"], home_area["countryCode"]) == ("Graz", "AT")
 
 
+def test_home_area_centre_is_the_centre_of_the_h3_cell(ranger):
+    home_area = set_home_area(ranger, GRAZ).json()["homeArea"]
+
+    expected_centre = h3.cell_to_latlng(home_area["neighbourhoodId"])
+    assert (home_area["centreLat"], home_area["centreLng"]) == expected_centre
+
+
 def test_distant_city_is_refused(ranger):
     zurich_id = list_cities(ranger, ZURICH)[0]["id"]
 

@@ -33,6 +33,9 @@ class PublicUser(ApiModel):
 
 class HomeArea(ApiModel):
     neighbourhood_id: str
+    # The centre of the neighbourhood's H3 cell, not the position that the user gave.
+    centre_lat: float
+    centre_lng: float
     city_id: str
     city_name: str
     country_code: str

@@ -1,6 +1,7 @@
 import secrets
 from uuid import UUID
 
+import h3
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -48,8 +49,11 @@ def lock_user(session: Session, user_id: UUID) -> User:
 def build_profile(user: User) -> Profile:
     profile = Profile.model_validate(user)
     if user.neighbourhood_id is not None:
+        centre_lat, centre_lng = h3.cell_to_latlng(user.neighbourhood_id)
         profile.home_area = HomeArea(
             neighbourhood_id=user.neighbourhood_id,
+            centre_lat=centre_lat,
+            centre_lng=centre_lng,
             city_id=user.city_id,
             city_name=user.city_name,
             country_code=user.country_code,
