@@ -32,6 +32,14 @@ test('a new display name shows in My progress after going back', async ({ openPh
   await expect(page.getByText('<b>Jürgen</b> & Co · Rank 1 of 6')).toBeVisible();
 });
 
+test('a tap outside a sheet closes it', async ({ openPhone }) => {
+  const { page } = await openPhone({ path: '/settings', isMotionReduced: false });
+  await page.getByRole('button', { name: 'Language' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.touchscreen.tap(195, 200);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a changed home area is locked for 30 days', async ({ openPhone }) => {
   const { page } = await openPhone({
     path: '/settings',

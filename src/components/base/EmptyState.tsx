@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Illustration, type IllustrationName } from '@/components/art';
 import { createStyles } from '@/styles';
 
 import { Button, type ButtonAction } from './Button';
 import { Text } from './Text';
+
+/** On a shorter screen the full-size picture would push the action out of view. */
+const MIN_FULL_SIZE_HEIGHT = 700;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -17,9 +20,10 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, action, isCompact }: EmptyStateProps) {
   const styles = useStyles();
+  const isShortScreen = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   return (
     <View style={styles.container}>
-      <Illustration name={illustration} size={isCompact ? 104 : 168} />
+      <Illustration name={illustration} size={isCompact || isShortScreen ? 104 : 168} />
       <Text role="heading" variant={isCompact ? 'subtitle' : 'section'} align="center">
         {title}
       </Text>
