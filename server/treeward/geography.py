@@ -3,7 +3,7 @@
 from typing import Annotated, Any, Self
 
 from geoalchemy2 import Geography
-from pydantic import Field, model_validator
+from pydantic import Field, field_validator, model_validator
 from sqlalchemy import ColumnElement, Computed, cast, func
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -12,6 +12,8 @@ from treeward.schemas import ApiModel
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
 Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
 
+# About 0.1 mm.
+MIN_COORDINATE_MAGNITUDE = 1e-9
 GEOGRAPHY_POINT = Geography("POINT", srid=4326)
 
 
@@ -22,6 +24,12 @@ class Position(ApiModel):
 
 class ItemPosition(Position):
     """The position of something that a user stores."""
+
+    @field_validator("lat", "lng")
+    @classmethod
+    def flush_to_zero(cls, degrees: float) -> float:
+        """PostgreSQL raises on underflow, so one subnormal value would fail every map count."""
+        return 0.0 if abs(degrees) < MIN_COORDINATE_MAGNITUDE else degrees
 
     @model_validator(mode="after")
     def refuse_origin(self) -> Self:
