@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.errors import get_error
 from tests.support.media import create_audio, post_media, upload_audio
+from treeward.media.storage import delete_media_files
 
 
 def test_recording_within_the_tolerance_is_accepted(ranger):
@@ -19,3 +20,14 @@ def test_recording_supports_range_requests(ranger):
     response = ranger.get(f"/media/{upload_audio(ranger)}", headers={"Range": "bytes=4-7"})
 
     assert (response.status_code, response.content) == (206, b"ftyp")
+
+
+def test_recording_whose_file_is_missing_gives_404(ranger):
+    key = upload_audio(ranger)
+    delete_media_files(key)
+
+    assert get_error(ranger.get(f"/media/{key}")) == (404, "MEDIA_NOT_FOUND")
+
+
+def test_truncated_recording_is_refused(ranger):
+    assert get_error(post_media(ranger, create_audio()[:-1])) == (422, "MEDIA_UNSUPPORTED")

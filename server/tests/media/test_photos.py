@@ -109,3 +109,27 @@ def test_unsupported_content_is_refused(ranger, content):
 
 def test_upload_over_15_megabytes_is_refused(ranger):
     assert get_error(post_media(ranger, bytes(16 * 1024 * 1024))) == (413, "BODY_TOO_LARGE")
+
+
+@pytest.mark.parametrize("size", [(2, 5000), (5000, 2)])
+def test_narrow_photo_keeps_at_least_one_pixel(ranger, size):
+    key = upload_photo(ranger, create_photo(size))
+
+    assert sorted(download_image(ranger, key, "/thumbnail").size) == [1, 400]
+
+
+def test_16_bit_greyscale_photo_keeps_its_brightness(ranger):
+    content = encode_image(Image.new("I;16", (64, 48), 0x8000), "PNG")
+
+    assert download_image(ranger, upload_photo(ranger, content)).getpixel((0, 0)) == (128,) * 3
+
+
+def test_photo_with_a_malformed_exif_tag_is_stored_upright(ranger):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Software: "Camera"})
+    # Renumbers the text tag Software (0x0131) to XResolution (0x011A), which must be a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x31", b"\x01\x1a")
+
+    key = upload_photo(ranger, encode_image(create_marked_image(), exif=malformed_exif))
+
+    assert download_image(ranger, key).size == (64, 96)

@@ -1,5 +1,6 @@
 """Validates uploaded voice recordings."""
 
+import struct
 from io import BytesIO
 
 from tinytag import TinyTag, TinyTagException
@@ -9,6 +10,22 @@ from treeward.errors import InvalidInputError
 MAX_AUDIO_BYTES = 2 * 1024 * 1024
 MAX_AUDIO_SECONDS = 60
 AUDIO_TOLERANCE_SECONDS = 1
+BOX_HEADER = struct.Struct(">I4s")
+# A box's size is this value when the real size follows in 64 bits, and 0 when it ends the file.
+LARGE_SIZE_MARKER = 1
+
+
+def has_complete_samples(content: bytes) -> bool:
+    """TinyTag reads only the header, which declares the full duration of a truncated file too."""
+    offset = 0
+    while offset + BOX_HEADER.size <= len(content):
+        box_size, box_type = BOX_HEADER.unpack_from(content, offset)
+        if box_size == LARGE_SIZE_MARKER:
+            box_size = int.from_bytes(content[offset + 8 : offset + 16])
+        if box_type == b"mdat":
+            return offset + box_size <= len(content)
+        offset += max(box_size, BOX_HEADER.size)
+    return False
 
 
 def measure_audio_duration(content: bytes) -> float:
@@ -17,9 +34,10 @@ def measure_audio_duration(content: bytes) -> float:
         duration = TinyTag.get("recording.m4a", file_obj=BytesIO(content), tags=False).duration
     except TinyTagException:
         duration = None
-    if not duration:
+    if not duration or not has_complete_samples(content):
         raise InvalidInputError(
-            "MEDIA_UNSUPPORTED", "file is not a JPEG, PNG, WebP or HEIC photo, or MP4 audio."
+            "MEDIA_UNSUPPORTED",
+            "file is not a JPEG, PNG, WebP or HEIC photo, or complete MP4 audio.",
         )
     if len(content) > MAX_AUDIO_BYTES or duration > MAX_AUDIO_SECONDS + AUDIO_TOLERANCE_SECONDS:
         raise InvalidInputError("AUDIO_TOO_LONG", "A recording can have at most 2 MB and 60 s.")

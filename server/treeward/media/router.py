@@ -5,12 +5,11 @@ from fastapi.responses import FileResponse
 
 from treeward.auth.dependencies import CurrentUser, OptionalUser
 from treeward.dependencies import DatabaseSession
-from treeward.errors import NotFoundError
 from treeward.media.models import Media, MediaKind
 from treeward.media.photos import MAX_PHOTO_BYTES
 from treeward.media.schemas import AudioUpload, MediaKey, PhotoUpload
 from treeward.media.service import get_visible_media_or_raise, store_media
-from treeward.media.storage import Variant, get_media_path, read_media_file
+from treeward.media.storage import Variant, get_existing_path_or_raise, read_media_file
 from treeward.rate_limits import enforce_rate_limit
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
@@ -42,10 +41,7 @@ RequestedMedia = Annotated[Media, Depends(get_requested_media)]
 
 
 async def create_photo_response(key: str, variant: Variant) -> Response:
-    try:
-        content = await read_media_file(key, variant)
-    except FileNotFoundError as error:
-        raise NotFoundError("MEDIA_NOT_FOUND", "The media has no such file.") from error
+    content = await read_media_file(key, variant)
     return Response(content, media_type="image/jpeg", headers=MEDIA_HEADERS)
 
 
@@ -53,7 +49,7 @@ async def create_photo_response(key: str, variant: Variant) -> Response:
 async def get_media(media: RequestedMedia) -> Response:
     if media.kind is MediaKind.AUDIO:
         # Native audio players need the range requests that FileResponse implements.
-        path = get_media_path(media.key, Variant.AUDIO)
+        path = await get_existing_path_or_raise(media.key, Variant.AUDIO)
         return FileResponse(path, media_type="audio/mp4", headers=MEDIA_HEADERS)
     return await create_photo_response(media.key, Variant.PHOTO)
 

@@ -10,7 +10,7 @@ import aiofiles.os
 from anyio import to_thread
 
 from treeward.config import get_settings
-from treeward.errors import UnavailableError
+from treeward.errors import NotFoundError, UnavailableError
 
 logger = logging.getLogger(__name__)
 
@@ -21,6 +21,11 @@ class Variant(StrEnum):
     PHOTO = ".jpg"
     THUMBNAIL = ".thumbnail.jpg"
     AUDIO = ".m4a"
+
+
+class MediaFileMissingError(NotFoundError):
+    def __init__(self) -> None:
+        super().__init__("MEDIA_NOT_FOUND", "The media has no such file.")
 
 
 def get_media_path(key: str, variant: Variant) -> Path:
@@ -46,9 +51,19 @@ async def write_media_files(key: str, files: dict[Variant, bytes]) -> None:
         raise UnavailableError("STORAGE_UNAVAILABLE", "The file could not be stored.") from error
 
 
+async def get_existing_path_or_raise(key: str, variant: Variant) -> Path:
+    path = get_media_path(key, variant)
+    if not await aiofiles.os.path.isfile(path):
+        raise MediaFileMissingError
+    return path
+
+
 async def read_media_file(key: str, variant: Variant) -> bytes:
-    async with aiofiles.open(get_media_path(key, variant), "rb") as file:
-        return await file.read()
+    try:
+        async with aiofiles.open(get_media_path(key, variant), "rb") as file:
+            return await file.read()
+    except FileNotFoundError as error:
+        raise MediaFileMissingError from error
 
 
 def delete_media_files(key: str) -> None:
