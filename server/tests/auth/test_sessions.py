@@ -1,5 +1,7 @@
+from base64 import urlsafe_b64encode
 from datetime import timedelta
 
+import pytest
 import time_machine
 from jose import jwt
 
@@ -33,3 +35,14 @@ def test_use_extends_the_session(ranger):
 
     with time_machine.travel(timedelta(days=45)):
         assert ranger.get("/me").status_code == 200
+
+
+@pytest.mark.parametrize(
+    "header",
+    [b"[" * 20_000, b"[]", b'{"alg": []}', b"\xff"],
+    ids=["nested", "list", "alg", "bytes"],
+)
+def test_token_with_a_malformed_header_gives_401(ranger, header):
+    ranger.token = f"{urlsafe_b64encode(header).decode()}.e30.e30"
+
+    assert get_error(ranger.get("/me")) == (401, "UNAUTHORISED")

@@ -1,4 +1,7 @@
+import asyncio
 import re
+import threading
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -6,7 +9,7 @@ import time_machine
 from sqlalchemy import func, select
 
 from tests.support.errors import get_error
-from tests.support.waiting import run_concurrently
+from tests.support.waiting import run_concurrently, wait_until
 from treeward.auth.models import SignInCode
 from treeward.config import get_settings
 from treeward.users.models import User
@@ -137,3 +140,31 @@ def test_smtp_credentials_are_not_sent_without_tls(client, inbox, monkeypatch):
 
     assert get_error(response) == (503, "MAIL_UNAVAILABLE")
     assert inbox.list_messages("tls@example.org") == []
+
+
+def test_unresponsive_mail_server_does_not_block_other_routes(client, ranger, monkeypatch):
+    request_count = 45  # More than the 40 threads that run the routes.
+    pending_addresses = []
+    is_released = threading.Event()
+
+    async def send_after_release(email, _code, _language):
+        pending_addresses.append(email)
+        while not is_released.is_set():
+            await asyncio.sleep(0.05)
+
+    monkeypatch.setattr("treeward.auth.router.send_code_mail", send_after_release)
+    with ThreadPoolExecutor(request_count) as executor:
+        for index in range(request_count):
+            executor.submit(client.post, "/auth/code", json={"email": f"{index}@example.org"})
+        try:
+            wait_until(lambda: len(pending_addresses) == request_count, timeout_seconds=20)
+
+            assert ranger.get("/me").status_code == 200
+        finally:
+            is_released.set()
+
+
+def test_address_with_an_encoded_word_is_refused(client):
+    response = client.post("/auth/code", json={"email": "=?utf-8?q?a=0Ab?=@example.org"})
+
+    assert get_error(response) == (422, "INVALID_REQUEST")

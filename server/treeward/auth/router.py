@@ -1,7 +1,8 @@
+from functools import partial
 from http import HTTPStatus
 
-from anyio import from_thread
 from fastapi import APIRouter, Request, Response
+from fastapi.concurrency import run_in_threadpool
 
 from treeward.auth.codes import issue_code, redeem_code, withdraw_code
 from treeward.auth.dependencies import BearerToken
@@ -9,8 +10,7 @@ from treeward.auth.mail import send_code_mail
 from treeward.auth.schemas import CodeRequest, CodeVerification, SessionToken
 from treeward.auth.sessions import create_session_token, revoke_session
 from treeward.config import get_settings
-from treeward.database import open_transaction
-from treeward.dependencies import DatabaseSession
+from treeward.dependencies import DatabaseSession, run_in_transaction
 from treeward.error_handlers import create_error_response
 from treeward.errors import ApiError
 from treeward.languages import RequestLanguage
@@ -23,17 +23,15 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/code", status_code=HTTPStatus.NO_CONTENT)
-def request_code(body: CodeRequest, request: Request, language: RequestLanguage) -> None:
-    hourly_limit = get_settings().sign_in_codes_per_ip_hour
-    enforce_rate_limit(f"{hourly_limit}/hour", "sign-in code", get_client_address(request))
-    # The transaction ends first, so that a slow mail server holds no database connection.
-    with open_transaction() as session:
-        code_id, code = issue_code(session, body.email)
+async def request_code(body: CodeRequest, request: Request, language: RequestLanguage) -> None:
+    # The route is async, so that a slow mail server holds neither a thread nor a connection.
+    limit = f"{get_settings().sign_in_codes_per_ip_hour}/hour"
+    await run_in_threadpool(enforce_rate_limit, limit, "sign-in code", get_client_address(request))
+    code_id, code = await run_in_transaction(request, partial(issue_code, email=body.email))
     try:
-        from_thread.run(send_code_mail, body.email, code, language)
+        await send_code_mail(body.email, code, language)
     except ApiError:
-        with open_transaction() as session:
-            withdraw_code(session, code_id)
+        await run_in_transaction(request, partial(withdraw_code, code_id=code_id))
         raise
 
 

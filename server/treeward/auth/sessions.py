@@ -40,9 +40,10 @@ def create_session_token(session: Session, user: User) -> str:
 
 def decode_session_id(token: str) -> UUID:
     secret_key = get_settings().secret_key.get_secret_value()
+    # RecursionError comes from deeply nested JSON in the header, which is parsed unverified.
     try:
         return UUID(jwt.decode(token, secret_key, algorithms=[TOKEN_ALGORITHM])["sid"])
-    except (JWTError, KeyError, ValueError) as error:
+    except (JWTError, KeyError, ValueError, RecursionError) as error:
         raise UnauthorisedError("UNAUTHORISED", "The session token is invalid.") from error
 
 

@@ -1,15 +1,15 @@
 import asyncio
 from contextlib import suppress
+from functools import partial
 from typing import TypeVar
 from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, WebSocketException, status
-from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from treeward.auth.sessions import authenticate_token
-from treeward.database import open_transaction
+from treeward.dependencies import run_in_transaction
 from treeward.errors import UnauthorisedError
 from treeward.events.hub import EventHub, Subscriber
 from treeward.events.schemas import (
@@ -45,7 +45,7 @@ async def stream_events(websocket: WebSocket) -> None:
     try:
         await serve_subscriber(websocket, subscriber)
     except* WebSocketException as errors:
-        error = next(e for e in errors.exceptions if isinstance(e, WebSocketException))
+        error = next(error for error in errors.exceptions if isinstance(error, WebSocketException))
         with suppress(WebSocketDisconnect):
             await websocket.close(error.code, error.reason)
     except* WebSocketDisconnect:
@@ -81,19 +81,14 @@ async def receive_message(websocket: WebSocket, message_type: type[Message]) -> 
         raise WebSocketException(status.WS_1008_POLICY_VIOLATION, "INVALID_MESSAGE") from error
 
 
-def get_token_user_id(token: str) -> UUID:
-    with open_transaction() as session:
-        return authenticate_token(session, token).id
-
-
 async def authenticate_socket(websocket: WebSocket, token: str) -> UUID:
     try:
-        async with websocket.state.transaction_semaphore:
-            return await run_in_threadpool(get_token_user_id, token)
+        user = await run_in_transaction(websocket, partial(authenticate_token, token=token))
     except UnauthorisedError as error:
         raise WebSocketException(UNAUTHORISED_CLOSE_CODE, error.code) from error
     except OperationalError as error:
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "DATABASE_UNAVAILABLE") from error
+    return user.id
 
 
 async def receive_subscriptions(websocket: WebSocket, subscriber: Subscriber) -> None:
