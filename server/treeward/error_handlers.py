@@ -7,6 +7,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from psycopg.errors import DeadlockDetected, ForeignKeyViolation
 from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -52,12 +53,24 @@ def register_error_handlers(app: FastAPI) -> None:
         response.headers.update(error.headers or {})
         return response
 
-    @app.exception_handler(exc.OperationalError)
     @app.exception_handler(exc.TimeoutError)
-    async def handle_database_error(_request: Request, _error: Exception) -> JSONResponse:
+    async def handle_database_outage(_request: Request, _error: Exception) -> JSONResponse:
         return create_error_response(
             HTTPStatus.SERVICE_UNAVAILABLE, "DATABASE_UNAVAILABLE", "The database is unavailable."
         )
+
+    @app.exception_handler(exc.DBAPIError)
+    async def handle_database_error(request: Request, error: exc.DBAPIError) -> JSONResponse:
+        # Services check each row that they reference, so a violation means it was deleted since.
+        if isinstance(error.orig, DeadlockDetected | ForeignKeyViolation):
+            return create_error_response(
+                HTTPStatus.SERVICE_UNAVAILABLE,
+                "CONCURRENT_CHANGE",
+                "A concurrent request changed the same rows. Repeat this request.",
+            )
+        if isinstance(error, exc.OperationalError):
+            return await handle_database_outage(request, error)
+        raise error
 
 
 class JsonErrorMiddleware:

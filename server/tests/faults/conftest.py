@@ -3,10 +3,10 @@ from dataclasses import replace
 
 import httpx
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 
 from dev.processes import run_api
-from tests.support.waiting import wait_until
+from tests.support.waiting import COUNT_BLOCKED_CONNECTIONS, wait_until
 from treeward.config import get_settings
 from treeward.database import open_transaction
 from treeward.rewards.models import LedgerEntry
@@ -41,11 +41,9 @@ def hold_row_lock(session):
     def hold(model, row_id):
         with open_transaction() as locking_session:
             locking_session.get(model, row_id, with_for_update={"key_share": True})
-            query = text(
-                "SELECT count(*) FROM pg_stat_activity "
-                "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+            yield lambda: wait_until(
+                lambda: session.scalar(COUNT_BLOCKED_CONNECTIONS), timeout_seconds=120
             )
-            yield lambda: wait_until(lambda: session.scalar(query), timeout_seconds=120)
 
     return hold
 

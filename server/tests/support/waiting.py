@@ -2,6 +2,13 @@ import threading
 import time
 from concurrent.futures import ThreadPoolExecutor
 
+from sqlalchemy import text
+
+COUNT_BLOCKED_CONNECTIONS = text(
+    "SELECT count(*) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
+
 
 def wait_until(get_result, timeout_seconds=60):
     """Poll until `get_result` returns a truthy value, and return that value."""

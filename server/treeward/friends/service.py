@@ -20,20 +20,23 @@ def lock_pair(session: Session, user_id: UUID, other_user_id: UUID) -> None:
     acquire_advisory_lock(session, f"friends:{sorted([user_id, other_user_id])}")
 
 
-def has_excluded(session: Session, user_id: UUID, other_user_id: UUID) -> bool:
+def has_removed_or_blocked(session: Session, user_id: UUID, other_user_id: UUID) -> bool:
     key = (user_id, other_user_id)
     return session.get(FriendRemoval, key) is not None or session.get(Block, key) is not None
 
 
 def add_friend(session: Session, user: User, invite_code: str) -> Friendship:
     """Make a mutual friendship. Entering a friend's code again succeeds and changes nothing."""
-    friend = session.scalar(select(User).where(User.invite_code == invite_code))
+    # FOR KEY SHARE keeps the account from being deleted before the friendship is stored.
+    friend = session.scalar(
+        select(User).filter_by(invite_code=invite_code).with_for_update(read=True, key_share=True)
+    )
     if friend is None:
         raise NotFoundError("INVITE_CODE_UNKNOWN", "No user has this invite code.")
     if friend.id == user.id:
         raise ConflictError("INVITE_CODE_OWN", "This is the caller's own invite code.")
     lock_pair(session, user.id, friend.id)
-    if has_excluded(session, friend.id, user.id):
+    if has_removed_or_blocked(session, friend.id, user.id):
         raise ForbiddenError("INVITE_CODE_REFUSED", "The caller cannot use this invite code.")
 
     # The user row is written before the friendship rows, in the lock order of `grant_award`.

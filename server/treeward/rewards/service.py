@@ -19,7 +19,7 @@ from treeward.rewards.models import Activity, LedgerEntry, Outcome, Reason, Rewa
 from treeward.rewards.rules import REWARD_RULES, apply_boost
 from treeward.rewards.schemas import Award
 from treeward.users.models import User
-from treeward.users.service import lock_user
+from treeward.users.service import find_locked_user, lock_user
 
 
 def grant_award(
@@ -63,13 +63,11 @@ def reverse_award(
     """Append the exact negation of an award, once. `user_id` is None for a deleted author."""
     if user_id is None:
         return
-    user = lock_user(session, user_id)
     entry = find_entry(session, user_id, REWARD_RULES[activity].reason, ref_id)
-    if (
-        entry is None
-        or entry.amount == 0
-        or find_entry(session, user_id, Reason.REVERSAL, entry.id)
-    ):
+    if entry is None or entry.amount == 0:
+        return
+    user = find_locked_user(session, user_id)
+    if user is None or find_entry(session, user_id, Reason.REVERSAL, entry.id):
         return
     reversal = LedgerEntry(
         reason=Reason.REVERSAL,

@@ -1,8 +1,9 @@
 from fastapi import APIRouter
 
 from treeward.auth.dependencies import CurrentUser
+from treeward.dependencies import DatabaseSession
 from treeward.users.schemas import Profile, ProfileUpdate
-from treeward.users.service import build_profile
+from treeward.users.service import build_profile, lock_user
 
 router = APIRouter(tags=["users"])
 
@@ -13,6 +14,6 @@ def get_profile(user: CurrentUser) -> Profile:
 
 
 @router.patch("/me")
-def update_profile(update: ProfileUpdate, user: CurrentUser) -> Profile:
-    user.display_name = update.display_name
+def update_profile(update: ProfileUpdate, user: CurrentUser, session: DatabaseSession) -> Profile:
+    lock_user(session, user.id).display_name = update.display_name
     return build_profile(user)

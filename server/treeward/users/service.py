@@ -33,14 +33,14 @@ def get_or_create_user(session: Session, email: str) -> User:
     return user
 
 
-def lock_user(session: Session, user_id: UUID) -> User:
+def find_locked_user(session: Session, user_id: UUID) -> User | None:
     """Reload the user under a row lock, which serialises the changes to that user's totals."""
-    user = session.scalar(
-        select(User)
-        .where(User.id == user_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    return session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+
+
+def lock_user(session: Session, user_id: UUID) -> User:
+    """Only for the caller's own account: the 401 makes the app sign out."""
+    user = find_locked_user(session, user_id)
     if user is None:
         raise UnauthorisedError("UNAUTHORISED", "The account no longer exists.")
     return user
