@@ -105,8 +105,18 @@ def test_column_options_name_unusual_headers(import_file, list_trees):
         ("id,lat,latitude,lng\n1,48,47,16\n", "could each be the lat column"),
         (CLEAN_CSV.replace("Götterbaum", '"Götterbaum'), "Invalid CSV"),
         (HEADER, "no valid tree"),
+        ("x" * 200_000, "Invalid CSV"),
     ],
-    ids=["encoding", "projected", "no-position", "no-id", "two-latitudes", "open-quote", "no-rows"],
+    ids=[
+        "encoding",
+        "projected",
+        "no-position",
+        "no-id",
+        "two-latitudes",
+        "open-quote",
+        "no-rows",
+        "long-line",
+    ],
 )
 def test_unreadable_file_imports_nothing_and_names_the_cause(
     import_file, list_trees, content, expected_message

@@ -30,7 +30,10 @@ def find_header(file: TextIO, overrides: ColumnNames) -> tuple[int, str, list[st
     for line_number, line in zip(range(1, MAX_LINES_BEFORE_HEADER + 1), file, strict=False):
         first_line = first_line or line.strip()
         for delimiter in CSV_DELIMITERS:
-            headers = next(csv.reader([line], delimiter=delimiter, skipinitialspace=True), [])
+            try:
+                headers = next(csv.reader([line], delimiter=delimiter, skipinitialspace=True), [])
+            except csv.Error as error:
+                raise InventoryFileError(f"Invalid CSV in line {line_number}: {error}.") from error
             if all(list_matching_headers(headers, field, overrides) for field in GEOMETRY_COLUMNS):
                 return line_number, delimiter, headers
     raise InventoryFileError(
