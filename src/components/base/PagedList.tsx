@@ -21,7 +21,7 @@ interface PagedListProps<Item> extends Pick<
   empty: ReactNode;
   /** Scrolls with the items, and is shown in every state. */
   header?: ReactElement;
-  /** Called on pull to refresh, as well as refetching `query`. */
+  /** Called whenever the user refetches `query`: on pull to refresh and on "Try again". */
   refetchHeader?: () => Promise<unknown>;
   skeleton?: ReactNode;
   /** Space after the last item, such as for a floating button. */
@@ -48,15 +48,15 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isRefreshing, onRefresh } = usePullToRefresh(() =>
-    Promise.all([query.refetch(), refetchHeader?.()]),
-  );
+  const { data, error, fetchStatus } = query;
+  const refetch = () => Promise.all([query.refetch(), refetchHeader?.()]);
+  const { isRefreshing, onRefresh } = usePullToRefresh(refetch);
   const loadNextPage = () => {
     if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
   };
 
   const renderCell: ListRenderItem<Item> = (info) => (
-    <ListCell isFirst={info.index === 0} isLast={info.index + 1 === query.data?.length}>
+    <ListCell isFirst={info.index === 0} isLast={info.index + 1 === data?.length}>
       {renderItem?.(info)}
     </ListCell>
   );
@@ -66,7 +66,7 @@ export function PagedList<Item>({
       ItemSeparatorComponent={isGrouped ? undefined : ItemGap}
       {...listProps}
       renderItem={isGrouped ? renderCell : renderItem}
-      data={isRefusal(query.error) ? [] : query.data}
+      data={isRefusal(error) ? [] : data}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       // By default FlashList holds its position, which would hide an item added at the top.
@@ -76,7 +76,7 @@ export function PagedList<Item>({
       onEndReached={loadNextPage}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton}>
+        <QueryState query={{ data, error, fetchStatus, refetch }} skeleton={skeleton}>
           {() => empty}
         </QueryState>
       }
