@@ -2,6 +2,8 @@ import { gzipSync } from 'node:zlib';
 
 import type { BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 
+import type { SetupOf } from '@/games/frame/types';
+
 import { collectErrors, createAccount, expect, runScenario, stack, test as base } from './support';
 import { createChallenge, endGame, startGame } from './support/games';
 import { chooseLeaf, startQuiz, waitForRound } from './support/quiz';
@@ -85,6 +87,31 @@ for (const [inputName, flap] of Object.entries(FLAP_INPUTS)) {
     await expect(guest.getByRole('group', { name: 'Amira: 0' })).toBeVisible();
   });
 }
+
+test('a guest sorts waste with the number keys', async ({ openBrowser }) => {
+  const guest = await openBrowser();
+  await openGuestGame(guest, 'waste');
+  const submission = guest.waitForRequest(/\/result$/);
+  await startGame(guest);
+
+  await guest.keyboard.press('2');
+  await endGame(guest);
+
+  expect((await submission).postDataJSON().play.answers).toEqual(['glass']);
+});
+
+test('a guest moves the size slider with the arrow keys', async ({ openBrowser }) => {
+  const guest = await openBrowser();
+  await openGuestGame(guest, 'size');
+  const submission = guest.waitForRequest(/\/result$/);
+  const { slider } = ((await startGame(guest)).setup as SetupOf<'size'>).rounds[0]!;
+
+  await guest.keyboard.press('ArrowRight');
+  await guest.keyboard.press('Enter');
+  await endGame(guest);
+
+  expect((await submission).postDataJSON().play.answers[0]).toBeGreaterThan(slider.initialMm);
+});
 
 test('a guest can send the result again after a dropped connection', async ({ openBrowser }) => {
   const guest = await openBrowser();

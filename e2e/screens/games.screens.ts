@@ -1,5 +1,6 @@
 import { createAccount, expect, RANGER_EMAIL, runScenario, signInAccount, stack } from '../support';
 import { createChallenge, endGame, flyRoute, startGame } from '../support/games';
+import { sortWaste, startQuiz } from '../support/quiz';
 import { defineScene } from '../support/scenes';
 
 const SUMMARY_PATTERN = '^/games/summary';
@@ -66,6 +67,15 @@ defineScene('games/result-flight', async ({ openPhone, t }) => {
   return { page };
 });
 
+defineScene('games/result-waste', async ({ openPhone, t }) => {
+  const { page } = await openPhone({ path: '/games/waste' });
+  const { rounds } = await startQuiz(page, 'waste', t);
+  for (const round of rounds.slice(0, 3)) await sortWaste(page, round, { t });
+  await endGame(page, t('games:pause.pause'), t('games:pause.end'));
+  await expect(page.getByText(t('games:result.newInAtlas'))).toBeVisible();
+  return { page };
+});
+
 defineScene('games/result-unsent', async ({ openPhone, t }) => {
   const { page, setDeviceState } = await openPhone({ path: '/games/leaf' });
   await startGame(page, t('games:play'));
@@ -96,6 +106,16 @@ defineScene('games/challenge-expired', async ({ openPhone, t }) => {
   const { path } = JSON.parse(await runScenario('expired-challenge', '--email', email));
   const { page } = await openPhone({ path });
   await expect(page.getByText(t('games:challenge.overTitle'))).toBeVisible();
+  return { page };
+});
+
+defineScene('games/guest', async ({ openPhone, t }) => {
+  const { id } = await createChallenge(await createAccount({ displayName: 'Amira' }), 'leaf');
+  const { page } = await openPhone({ account: null });
+  await page.goto(`${stack.apiUrl}/play/?challenge=${id}`);
+  await startGame(page, t('games:play'));
+  await endGame(page, t('games:pause.pause'), t('games:pause.end'));
+  await expect(page.getByText(t('games:result.title.lost'))).toBeVisible();
   return { page };
 });
 

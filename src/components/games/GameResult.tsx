@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Notice, Skeleton, Text } from '@/components/base';
 import { GameStage } from '@/games/frame/GameStage';
 import { getVerdict } from '@/games/frame/getVerdict';
 import { ScoreSummary } from '@/games/frame/ScoreSummary';
 import type { Challenge, GameId } from '@/games/frame/types';
+import { useIsCompact } from '@/games/quiz/layout';
 import { useErrorMessage } from '@/hooks';
 import { useCreateChallengeMutation } from '@/hooks/games/useChallenges';
 import type { useSubmitRunMutation } from '@/hooks/games/useRunMutations';
+import { spacing } from '@/styles';
 
 import { ResultDetails } from './ResultDetails';
 
@@ -24,6 +27,7 @@ export function GameResult(props: GameResultProps) {
   const { game, challenge, submission, isStarting, onPlayAgain, onClose } = props;
   const { t } = useTranslation('games');
   const getErrorMessage = useErrorMessage();
+  const isCompact = useIsCompact();
   const createChallenge = useCreateChallengeMutation();
   const { data: result, error } = submission;
   const isRetrying = submission.isPending && (submission.isPaused || submission.failureCount > 0);
@@ -44,11 +48,12 @@ export function GameResult(props: GameResultProps) {
       isCelebrating={verdict?.isCelebrating}
       onClose={onClose}
       footer={
-        <>
+        <View style={[styles.buttons, isCompact && styles.compactButtons]}>
           {(result || isGrading) && (
             <Button
               label={t('challenge.action')}
-              icon="sword-cross"
+              icon={isCompact ? undefined : 'sword-cross'}
+              style={styles.button}
               isDisabled={isGrading}
               isLoading={createChallenge.isPending}
               onPress={() => result && createChallenge.mutate(result.id)}
@@ -56,13 +61,14 @@ export function GameResult(props: GameResultProps) {
           )}
           <Button
             label={t('playAgain')}
-            icon="replay"
+            icon={isCompact ? undefined : 'replay'}
+            style={styles.button}
             variant={result || isGrading ? 'secondary' : 'primary'}
             isDisabled={isGrading}
             isLoading={isStarting}
             onPress={onPlayAgain}
           />
-        </>
+        </View>
       }
     >
       {result && (
@@ -93,3 +99,9 @@ export function GameResult(props: GameResultProps) {
     </GameStage>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+  compactButtons: { flexDirection: 'row', flexWrap: 'wrap' },
+  button: { flexGrow: 1 },
+});

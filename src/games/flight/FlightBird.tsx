@@ -18,7 +18,7 @@ import Animated, {
 import { Text } from '@/components/base/Text';
 
 import { type FlightLoop, getBirdPosition } from './frameLoop';
-import { BIRD_VIEW_X } from './layout';
+import { BIRD_VIEW_X, MOVING_LAYER_STYLE } from './layout';
 import { FLAP_VELOCITY, GROUND_Y, MAX_FALL_VELOCITY } from './simulation';
 
 const BIRD_SIZE = { width: 85, height: 75 };
@@ -102,7 +102,7 @@ function useWingStyle(loop: SharedValue<FlightLoop>) {
 
 const styles = StyleSheet.create({
   bird: {
-    position: 'absolute',
+    ...MOVING_LAYER_STYLE,
     ...BIRD_SIZE,
     top: -BIRD_SIZE.height / 2,
     // The simulation's hit box is the front of the body; the tail trails behind it.

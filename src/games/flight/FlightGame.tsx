@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import { Icon, type IconName } from '@/components/base/Icon';
 import { Text } from '@/components/base/Text';
@@ -61,7 +62,7 @@ export function FlightGame(props: GameViewProps<'flight'>) {
           accessible
           role="button"
           accessibilityLabel={t('flight.flap')}
-          onAccessibilityTap={requestFlap}
+          onAccessibilityTap={() => scheduleOnUI(requestFlap)}
           collapsable={false}
           testID="flap"
           style={StyleSheet.absoluteFill}

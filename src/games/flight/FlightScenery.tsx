@@ -16,7 +16,7 @@ import Animated, {
 import type { SvgProps } from 'react-native-svg';
 
 import { type FlightLoop, getBirdPosition } from './frameLoop';
-import { MAX_VIEW_WIDTH, WORLD_HEIGHT } from './layout';
+import { MAX_VIEW_WIDTH, MOVING_LAYER_STYLE, WORLD_HEIGHT } from './layout';
 import { GROUND_Y, MAX_TICK_COUNT } from './simulation';
 
 const SUN_SIZE = 192;
@@ -107,7 +107,7 @@ export function FlightGround({ loop }: SceneryProps) {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', left: 0, width: 2 * MAX_VIEW_WIDTH, flexDirection: 'row' },
+  layer: { ...MOVING_LAYER_STYLE, left: 0, width: 2 * MAX_VIEW_WIDTH, flexDirection: 'row' },
   secondTile: { marginLeft: -TILE_OVERLAP },
-  sun: { position: 'absolute', top: SUN_START_Y, alignSelf: 'center' },
+  sun: { ...MOVING_LAYER_STYLE, top: SUN_START_Y, alignSelf: 'center' },
 });

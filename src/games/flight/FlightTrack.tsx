@@ -11,7 +11,7 @@ import Animated, {
 import type { SvgProps } from 'react-native-svg';
 
 import { type FlightLoop, getBirdPosition } from './frameLoop';
-import { BIRD_VIEW_X } from './layout';
+import { BIRD_VIEW_X, MOVING_LAYER_STYLE } from './layout';
 import type { FlightRoute } from './simulation';
 
 /** A sprite's anchor point in the world; `y` is null where a gate lacks that obstacle. */
@@ -97,7 +97,7 @@ export function FlightTrack({ loop, route: { gates, acorns } }: FlightTrackProps
     transform: [{ translateX: BIRD_VIEW_X - getBirdPosition(loop.get()).x }],
   }));
   return (
-    <Animated.View testID="flight-track" style={[StyleSheet.absoluteFill, scrollStyle]}>
+    <Animated.View testID="flight-track" style={[styles.track, scrollStyle]}>
       <SpritePool loop={loop} kind={TREE} anchors={treeTips} />
       <SpritePool loop={loop} kind={BRANCH} anchors={branchTips} />
       <SpritePool loop={loop} kind={ACORN} anchors={acorns} />
@@ -105,4 +105,7 @@ export function FlightTrack({ loop, route: { gates, acorns } }: FlightTrackProps
   );
 }
 
-const styles = StyleSheet.create({ sprite: { position: 'absolute', top: 0, left: 0 } });
+const styles = StyleSheet.create({
+  track: { ...StyleSheet.absoluteFill, ...MOVING_LAYER_STYLE },
+  sprite: { ...MOVING_LAYER_STYLE, top: 0, left: 0 },
+});
