@@ -124,3 +124,10 @@ test('Show on map centres the map on a distant tree', async ({ openPhone }) => {
 
   await expect(page.getByTestId(`pin-${id}`)).toBeInViewport();
 });
+
+test('without the location permission the map opens on the home area', async ({ openPhone }) => {
+  const { page } = await openPhone({ device: { locationPermission: 'denied' } });
+
+  await expect(page.getByTestId('scale-bar')).toHaveText(/^500.m$/);
+  await expect(page.getByRole('button', { name: /^Group of/ }).first()).toBeAttached();
+});

@@ -74,7 +74,9 @@ defineScene('scan/camera-denied', async ({ openPhone, t }) => {
 });
 
 defineScene('scan/pin-placement', async ({ openPhone, t }) => {
-  const { page } = await openPhone({ path: '/scan', device: { accuracyMetres: 40 } });
+  const { page } = await openPhone({ device: { accuracyMetres: 40 } });
+  await expect(page.getByTestId(/^pin-/).first()).toBeAttached();
+  await page.getByRole('button', { name: t('map:actions.scan'), exact: true }).click();
   await page.getByRole('button', { name: t('scan:camera.shutter') }).click();
   await page.getByRole('button', { name: t('scan:save.placePin'), exact: true }).click();
   await expect(page.getByText(t('map:placement.hint'))).toBeVisible();

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import type { CurrentUser } from '@/api/users';
 import { getDistanceMetres } from '@/geo/coordinate';
 import {
   getCameraForFix,
@@ -11,6 +12,7 @@ import {
   STREET_ZOOM,
   WORLD_CAMERA,
 } from '@/geo/viewport';
+import { useSession } from '@/hooks';
 import { useQueueItems } from '@/hooks/queue';
 import { toQueuedPin } from '@/map/mapPins';
 import type { TabScreenProps } from '@/navigation/types';
@@ -20,6 +22,14 @@ import { mapSnapshotOptions } from './mapQueries';
 
 /** While the camera follows the user, it moves once they are this far from its last position. */
 const FOLLOW_DISTANCE_METRES = 40;
+
+/** Shows a whole neighbourhood, which is about 2.4 km across. */
+const HOME_AREA_ZOOM = 13;
+
+function getHomeCamera(homeArea: CurrentUser['homeArea']): MapCamera {
+  if (!homeArea) return WORLD_CAMERA;
+  return { center: { lat: homeArea.centreLat, lng: homeArea.centreLng }, zoom: HOME_AREA_ZOOM };
+}
 
 interface MapCameraState {
   mapRef: RefObject<MapHandle | null>;
@@ -32,12 +42,14 @@ interface MapCameraState {
 }
 
 /**
- * Opens on the cached map, then follows the user until they move the map. It also moves to the
+ * Opens on the cached map or the home area, then follows the user until they move the map.
+ * It also moves to the
  * route's coordinate and to each item that the user adds.
  */
 export function useMapCamera(userLocation: LocationFix | null): MapCameraState {
   const navigation = useNavigation<TabScreenProps<'Map'>['navigation']>();
   const { params: target } = useRoute<TabScreenProps<'Map'>['route']>();
+  const { homeArea } = useSession().user;
   const { clock } = useServices();
   const queryClient = useQueryClient();
   const mapRef = useRef<MapHandle>(null);
@@ -46,7 +58,7 @@ export function useMapCamera(userLocation: LocationFix | null): MapCameraState {
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [mountedAt] = useState(() => clock.now());
   const [initialCamera] = useState(
-    () => queryClient.getQueryData(mapSnapshotOptions.queryKey)?.camera ?? WORLD_CAMERA,
+    () => queryClient.getQueryData(mapSnapshotOptions.queryKey)?.camera ?? getHomeCamera(homeArea),
   );
 
   const stopFollowing = () => {

@@ -70,7 +70,9 @@ export function useScanDraft({
     },
   });
   const location = locationState.status === 'ready' ? locationState.location : null;
-  const recognition = useRecognition(targetTree ? [] : photoUris, location);
+  // The position improves the suggestions, and the scan cannot be saved without it anyway.
+  const isRecognitionDue = !targetTree && locationState.status !== 'locating';
+  const recognition = useRecognition(isRecognitionDue ? photoUris : [], location);
 
   const choice: ScanChoice = targetTree
     ? { type: 'existing', tree: targetTree }
