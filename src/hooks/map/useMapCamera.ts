@@ -43,8 +43,7 @@ interface MapCameraState {
 
 /**
  * Opens on the cached map or the home area, then follows the user until they move the map.
- * It also moves to the
- * route's coordinate and to each item that the user adds.
+ * It also moves to the route's coordinate and to each item that the user adds.
  */
 export function useMapCamera(userLocation: LocationFix | null): MapCameraState {
   const navigation = useNavigation<TabScreenProps<'Map'>['navigation']>();
