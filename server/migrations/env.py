@@ -2,13 +2,14 @@ from alembic import context
 from geoalchemy2 import alembic_helpers
 from sqlalchemy import NullPool, create_engine
 
-from treeward.config import DatabaseSettings
+from treeward.config import DatabaseSettings, load_settings
 from treeward.database import Base
 from treeward.discovery import import_domain_modules
 
 import_domain_modules("models")
 
-with create_engine(DatabaseSettings().database_url, poolclass=NullPool).connect() as connection:
+database_url = load_settings(DatabaseSettings).database_url
+with create_engine(database_url, poolclass=NullPool).connect() as connection:
     context.configure(
         connection=connection,
         target_metadata=Base.metadata,

@@ -2,8 +2,9 @@
 
 from functools import cache
 from pathlib import Path
+from typing import TypeVar
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
@@ -13,7 +14,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
 
     @field_validator("database_url")
     @classmethod
@@ -30,9 +31,9 @@ class Settings(DatabaseSettings):
     smtp_port: int = 25
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_from: str = "Treeward <treeward@localhost>"
+    smtp_from: str = Field(default="Treeward <treeward@localhost>", pattern=r".@.")
     media_directory: Path = Path("media")
-    public_url: str = "http://localhost:8000"
+    public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://[^/]")
     recognition_model_directory: Path | None = None
     guest_game_directory: Path = Path(__file__).parents[2] / "guest" / "dist"
     ios_app_id: str | None = None
@@ -52,6 +53,18 @@ class Settings(DatabaseSettings):
         return f"treeward:{make_url(self.database_url).database}:"
 
 
+SettingsModel = TypeVar("SettingsModel", bound=DatabaseSettings)
+
+
+def load_settings(model: type[SettingsModel]) -> SettingsModel:
+    """Exit with one line for each environment variable that is missing or invalid."""
+    try:
+        return model()
+    except ValidationError as error:
+        problems = [f"{str(entry['loc'][0]).upper()}: {entry['msg']}" for entry in error.errors()]
+        raise SystemExit("\n".join(["Invalid environment variables:", *problems])) from None
+
+
 @cache
 def get_settings() -> Settings:
-    return Settings()
+    return load_settings(Settings)

@@ -10,7 +10,7 @@ from typing import Any, ClassVar
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, func, select
 from sqlalchemy.orm import DeclarativeBase, Session
 
-from treeward.config import DatabaseSettings
+from treeward.config import DatabaseSettings, load_settings
 
 POOL_SIZE = 12
 POOL_OVERFLOW = 4
@@ -43,7 +43,7 @@ class Base(DeclarativeBase):
 @cache
 def get_engine() -> Engine:
     return create_engine(
-        DatabaseSettings().database_url,
+        load_settings(DatabaseSettings).database_url,
         pool_size=POOL_SIZE,
         max_overflow=POOL_OVERFLOW,
         pool_pre_ping=True,
