@@ -3,9 +3,11 @@
 import os
 import secrets
 import threading
+from datetime import timedelta
 
 import httpx
 import pytest
+import time_machine
 import uvicorn
 from aiosmtpd.controller import Controller
 from hypothesis import settings as hypothesis_settings
@@ -23,6 +25,7 @@ from dev.prerequisites import check_redis, prepare_postgresql
 from dev.processes import find_free_port
 from tests.support.accounts import create_account
 from tests.support.waiting import wait_until
+from treeward.clock import get_current_day, get_day_start
 from treeward.config import get_settings
 from treeward.database import Base, get_engine
 from treeward.discovery import import_domain_modules
@@ -44,6 +47,13 @@ def pytest_configure():
         SMTP_PASSWORD="",
         PUBLIC_URL="https://treeward.example.org",
     )
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """Every test starts at noon UTC, so that the day cannot change while it runs."""
+    with time_machine.travel(get_day_start(get_current_day()) + timedelta(hours=12)) as traveller:
+        yield traveller
 
 
 @pytest.fixture(scope="session")

@@ -62,8 +62,5 @@ def test_rainforest_pages_list_members_by_next_tree(create_user, ranger, monkeyp
     first_page = ranger.get("/rainforest").json()
     last_page = ranger.get("/rainforest", params={"cursor": first_page["nextCursor"]}).json()
 
-    assert [member["weeksLeft"] for member in first_page["items"] + last_page["items"]] == [
-        2,
-        7,
-        11,
-    ]
+    members = first_page["items"] + last_page["items"]
+    assert [member["weeksLeft"] for member in members] == [2, 7, 11]

@@ -1,11 +1,12 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, datetime, time, timedelta
+from functools import partial
 
 import pytest
 import time_machine
 from sqlalchemy import select
 
 from tests.support.errors import get_error
+from tests.support.waiting import run_concurrently
 from treeward.clock import get_current_day
 from treeward.school.catalogue import load_lesson
 from treeward.school.models import EcoSchoolPass
@@ -14,12 +15,6 @@ from treeward.school.models import EcoSchoolPass
 def travel_to(day_offset, time_of_day):
     day = get_current_day() + timedelta(days=day_offset)
     return time_machine.travel(datetime.combine(day, time_of_day, UTC))
-
-
-@pytest.fixture(autouse=True)
-def noon():
-    with travel_to(0, time(12)):
-        yield
 
 
 def get_lesson(account):
@@ -87,8 +82,7 @@ def test_failed_retake_keeps_the_pass(ranger):
 
 
 def test_concurrent_attempts_store_one_row_with_the_best_result(ranger, session):
-    with ThreadPoolExecutor(6) as executor:
-        responses = list(executor.map(lambda count: submit_attempt(ranger, count), range(6)))
+    responses = run_concurrently([partial(submit_attempt, ranger, count) for count in range(6)])
 
     assert {response.status_code for response in responses} == {200}
     rows = session.execute(select(EcoSchoolPass.correct, EcoSchoolPass.passed)).all()
