@@ -1,10 +1,17 @@
-"""The languages of mail and of the pages that the server renders."""
+"""The languages of mail, rendered pages, lessons and species names."""
 
 from typing import Annotated, Literal
 
 from fastapi import Depends, Header
 
+from treeward.schemas import ApiModel
+
 Language = Literal["en", "de"]
+
+
+class LocalisedText(ApiModel):
+    en: str
+    de: str
 
 
 async def get_request_language(accept_language: Annotated[str, Header()] = "en") -> Language:

@@ -89,10 +89,11 @@ def generate_street_sites(town: Town) -> Iterator[tuple[Point, str]]:
 
 def choose_sites(town: Town) -> list[tuple[Point, str]]:
     sites: list[tuple[Point, str]] = []
+    waters = load_town_plan()["water"]
     for point, taxon_id in [*generate_park_sites(town), *generate_street_sites(town)]:
         if (
             CLEAR_CENTRE_RADIUS_METRES < math.hypot(*point) < TOWN_RADIUS_METRES
-            and not any(is_inside_polygon(point, w["polygon"]) for w in load_town_plan()["water"])
+            and not any(is_inside_polygon(point, water["polygon"]) for water in waters)
             and all(math.dist(point, other) > MIN_TREE_DISTANCE_METRES for other, _ in sites)
         ):
             sites.append((point, taxon_id))

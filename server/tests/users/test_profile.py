@@ -15,7 +15,9 @@ def test_display_name_is_stored_unchanged(ranger, name):
     assert ranger.get("/me").json()["displayName"] == name
 
 
-@pytest.mark.parametrize("name", ["A", " A ", "x" * 31, "a\x00b", "a\nb", "\u200b\u200b", None])
+@pytest.mark.parametrize(
+    "name", ["A", " A ", "x" * 31, "a\x00b", "a\nb", "a\u2028b", "\u200b\u200b", None]
+)
 def test_invalid_display_name_is_refused(ranger, name):
     assert get_error(ranger.patch("/me", json={"displayName": name})) == (422, "INVALID_REQUEST")
 

@@ -60,7 +60,8 @@ def print_summary(report: ReadReport, changes: ChangeCounts, *, is_dry_run: bool
         for field in (Field.SPECIES, Field.YEAR, Field.CIRCUMFERENCE)
         if field not in report.columns
     ]:
-        typer.echo("No column for: " + ", ".join(f"{f} (--{f}-column)" for f in missing_fields))
+        hints = [f"{field} (--{field}-column)" for field in missing_fields]
+        typer.echo(f"No column for: {', '.join(hints)}")
     if report.first_tree is not None:
         # Swapped coordinates are valid numbers, so only the operator can notice them.
         city = list_city_choices(Position.model_validate(report.first_tree))[0]

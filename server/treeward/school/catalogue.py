@@ -8,6 +8,7 @@ from typing import Annotated, get_args
 
 from pydantic import Field
 
+from treeward.languages import LocalisedText
 from treeward.schemas import ApiModel
 from treeward.school.schemas import (
     CARD_COUNT,
@@ -15,7 +16,6 @@ from treeward.school.schemas import (
     LessonCard,
     LessonQuestion,
     LessonSlug,
-    LocalisedText,
     OptionIndex,
 )
 

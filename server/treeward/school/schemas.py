@@ -3,6 +3,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from treeward.languages import LocalisedText
 from treeward.schemas import ApiModel
 
 CARD_COUNT = 5
@@ -50,11 +51,6 @@ LessonIllustration = Literal[
 ]
 
 OptionIndex = Annotated[int, Field(ge=0, lt=OPTION_COUNT)]
-
-
-class LocalisedText(ApiModel):
-    en: str
-    de: str
 
 
 class LessonCard(ApiModel):

@@ -18,7 +18,10 @@ def require_visible_character(display_name: str) -> str:
 DisplayName = Annotated[
     str,
     StringConstraints(
-        strip_whitespace=True, min_length=2, max_length=30, pattern=r"^[^\x00-\x1f\x7f]*$"
+        strip_whitespace=True,
+        min_length=2,
+        max_length=30,
+        pattern=r"^[^\x00-\x1f\x7f-\x9f\u2028\u2029]*$",
     ),
     AfterValidator(require_visible_character),
 ]
