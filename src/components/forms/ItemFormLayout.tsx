@@ -135,7 +135,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.inset,
   },
   draftText: { flex: 1, minWidth: 120 },
-  hints: { gap: spacing.xs, marginTop: 'auto', marginBottom: -spacing.ms },
+  hints: { gap: spacing.xs, marginTop: 'auto', marginBottom: -spacing.xs },
   hint: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
   hintText: { flexShrink: 1 },
 }));
