@@ -11,7 +11,7 @@ from tests.support.community import (
     list_queue_entries,
     post_decision,
 )
-from tests.support.trees import DEGREES_PER_METRE
+from tests.support.trees import DEGREES_PER_METRE, MAPLE
 from treeward.database import get_engine
 
 
@@ -60,6 +60,15 @@ def test_duplicate_is_listed_beside_its_original(ranger, other_ranger, moderator
     assert entry["item"]["id"] == duplicate.id
     assert entry["duplicate"]["original"]["id"] == original.id
     assert entry["duplicate"]["distanceMetres"] == 2
+
+
+def test_duplicate_leaves_the_queue_when_its_original_gets_another_species(ranger, moderator):
+    original = create_item(ranger, "tree", lat=48.3)
+    create_item(ranger, "tree", lat=48.3)
+
+    ranger.put(f"{original.path}/species", json={"speciesTaxonId": MAPLE}).raise_for_status()
+
+    assert list_queue_entries(moderator, "duplicates") == []
 
 
 def test_report_moves_through_the_sections_with_its_actions(ranger, moderator):

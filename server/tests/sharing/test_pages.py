@@ -86,6 +86,14 @@ def test_invite_page_shows_the_code_whatever_the_links_letter_case(client, range
     assert ranger.invite_code in page.text
 
 
+def test_invite_page_limits_guesses(client, monkeypatch):
+    monkeypatch.setattr("treeward.sharing.router.INVITE_PAGE_LIMIT_PER_ADDRESS", "1/hour")
+
+    status_codes = [client.get(path).status_code for path in ("/i/AAAAAAAA", "/i/BBBBBBBB")]
+
+    assert status_codes == [404, 429]
+
+
 def test_page_loads_only_files_of_its_own_origin(client, ranger):
     response = client.get(create_item(ranger, "post", photoKey=None).page_path)
 

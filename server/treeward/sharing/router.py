@@ -2,16 +2,20 @@
 
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from fastapi.responses import HTMLResponse
 from fastapi.staticfiles import StaticFiles
 
 from treeward.dependencies import DatabaseSession
 from treeward.friends.schemas import InviteCode
 from treeward.languages import RequestLanguage
+from treeward.rate_limits import enforce_rate_limit, get_client_address
 from treeward.sharing import app_links, previews
 from treeward.sharing.pages import STATIC_DIRECTORY, STATIC_PATH, render_share_page
 from treeward.sharing.routing import SharePageRoute
+
+# The page names the inviter, so guessing codes must be slow. A school class stays below this.
+INVITE_PAGE_LIMIT_PER_ADDRESS = "600/hour"
 
 router = APIRouter(include_in_schema=False, route_class=SharePageRoute)
 router.include_router(app_links.router)
@@ -48,6 +52,7 @@ def get_post_page(
 
 @router.get("/i/{invite_code}")
 def get_invite_page(
-    invite_code: InviteCode, language: RequestLanguage, session: DatabaseSession
+    invite_code: InviteCode, request: Request, language: RequestLanguage, session: DatabaseSession
 ) -> HTMLResponse:
+    enforce_rate_limit(INVITE_PAGE_LIMIT_PER_ADDRESS, "invite page", get_client_address(request))
     return render_share_page(language, previews.build_invite_page(session, language, invite_code))

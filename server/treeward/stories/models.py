@@ -4,14 +4,13 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from treeward.items.models import ItemType, UserItem
-
-MAX_STORY_SECONDS = 60
+from treeward.media.audio import MAX_AUDIO_SECONDS
 
 
 class Story(UserItem):
     __tablename__ = "stories"
     __table_args__ = (
-        CheckConstraint(f"duration_sec BETWEEN 1 AND {MAX_STORY_SECONDS}", name="duration_range"),
+        CheckConstraint(f"duration_sec BETWEEN 1 AND {MAX_AUDIO_SECONDS}", name="duration_range"),
         Index(None, "tree_id", "created_at", "id"),
     )
 

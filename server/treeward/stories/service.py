@@ -7,7 +7,7 @@ from treeward.items.service import find_earlier_upload, is_visible_to
 from treeward.media.models import MediaKind
 from treeward.media.service import attach_media
 from treeward.moderation.blocks import has_blocked_author
-from treeward.stories.models import MAX_STORY_SECONDS, Story
+from treeward.stories.models import Story
 from treeward.stories.schemas import StoryDetail, StoryUpload
 from treeward.trees.service import get_tree_or_raise
 from treeward.users.models import User
@@ -25,8 +25,7 @@ def store_story(session: Session, user: User, story_id: UUID, upload: StoryUploa
         author=user,
         tree_id=tree.id,
         audio_key=audio.key,
-        # The upload tolerates a recorder that overshoots the limit.
-        duration_sec=min(MAX_STORY_SECONDS, max(1, round(audio.duration_seconds or 0))),
+        duration_sec=max(1, round(audio.duration_seconds or 0)),
     )
     session.add(story)
     session.flush()

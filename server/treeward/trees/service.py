@@ -1,5 +1,6 @@
 """Reading trees, and the state changes that every writer shares."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -118,6 +119,25 @@ def find_duplicate_id(session: Session, tree: Tree, taxon_id: str) -> UUID | Non
     )
 
 
+def lock_duplicates(session: Session, original: Tree) -> Sequence[Tree]:
+    return session.scalars(
+        select(Tree)
+        .where(Tree.duplicate_of_id == original.id)
+        .order_by(Tree.created_at)
+        .with_for_update(key_share=True)
+    ).all()
+
+
+def recheck_duplicates(session: Session, duplicates: Sequence[Tree]) -> None:
+    """Call it after their original was removed or got another species."""
+    for duplicate in duplicates:
+        taxon_id = duplicate.species_taxon_id
+        duplicate.duplicate_of_id = (
+            find_duplicate_id(session, duplicate, taxon_id) if taxon_id else None
+        )
+        publish_tree(session, duplicate)
+
+
 def assign_species(
     session: Session,
     tree: Tree,
@@ -139,8 +159,10 @@ def correct_species(session: Session, tree: Tree, user: User, taxon_id: str | No
         raise ForbiddenError("NOT_OWNER", "Only the creator or a moderator can set the species.")
     confidences = {entry["taxonId"]: entry["confidence"] for entry in tree.suggestions or []}
     confidences[tree.species_taxon_id] = tree.confidence
+    duplicates = lock_duplicates(session, tree) if taxon_id != tree.species_taxon_id else []
     assign_species(session, tree, taxon_id, SpeciesState.CONFIRMED, confidences.get(taxon_id))
     publish_tree(session, tree)
+    recheck_duplicates(session, duplicates)
 
 
 def delete_own_tree(session: Session, tree: Tree, user: User) -> None:
@@ -153,12 +175,7 @@ def delete_own_tree(session: Session, tree: Tree, user: User) -> None:
 
 def remove_tree(session: Session, tree: Tree) -> None:
     """Replace a locked tree with its tombstone, delete its stories and reverse its awards."""
-    duplicates = session.scalars(
-        select(Tree)
-        .where(Tree.duplicate_of_id == tree.id)
-        .order_by(Tree.created_at)
-        .with_for_update(key_share=True)
-    ).all()
+    duplicates = lock_duplicates(session, tree)
     photo_key = tree.photo_key
     tree.status = TreeStatus.REMOVED
     tree.guardian_id = tree.guarded_since = tree.duplicate_of_id = tree.photo_key = None
@@ -169,12 +186,7 @@ def remove_tree(session: Session, tree: Tree) -> None:
     for story in session.scalars(select(Story).filter_by(tree_id=tree.id).with_for_update()).all():
         delete_item(session, story)
 
-    for duplicate in duplicates:
-        taxon_id = duplicate.species_taxon_id
-        duplicate.duplicate_of_id = (
-            find_duplicate_id(session, duplicate, taxon_id) if taxon_id else None
-        )
-        publish_tree(session, duplicate)
+    recheck_duplicates(session, duplicates)
 
     reverse_award(session, tree.created_by, Activity.SCAN, tree.id)
     for sighting in session.scalars(select(Sighting).where(Sighting.tree_id == tree.id)):
