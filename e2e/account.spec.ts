@@ -94,8 +94,10 @@ test('deleting the account leaves no trace of it on the phone, and its token get
 }) => {
   const { page, account } = await openPhone({ path: '/settings' });
   await confirmAction(page, 'Delete my account', 'Delete for good');
-  await expect(page.getByRole('status')).toContainText('Your account has been deleted');
-  await expect(page.getByRole('status')).toBeHidden();
+  const notice = page.getByText('Your account has been deleted');
+  await expect(notice).toBeVisible();
+  // The notice outlasts the query cache's last throttled write.
+  await expect(notice).toBeHidden();
 
   expect(await getProfileStatus(account)).toBe(401);
   const storedText = await page.evaluate(() => JSON.stringify(localStorage));
