@@ -1,3 +1,5 @@
+import struct
+
 import pytest
 
 from tests.support.errors import get_error
@@ -27,6 +29,13 @@ def test_recording_whose_file_is_missing_gives_404(ranger):
     delete_media_files(key)
 
     assert get_error(ranger.get(f"/media/{key}")) == (404, "MEDIA_NOT_FOUND")
+
+
+def test_recording_with_a_64_bit_box_size_is_accepted(ranger):
+    header, _, samples = create_audio().rpartition(b"mdat")
+    large_box = struct.pack(">I4sQ", 1, b"mdat", 16 + len(samples)) + samples
+
+    assert list(post_media(ranger, header[:-4] + large_box).json()) == ["audioKey"]
 
 
 def test_truncated_recording_is_refused(ranger):

@@ -1,3 +1,5 @@
+import threading
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 
 import pillow_heif
@@ -6,6 +8,8 @@ from PIL import ExifTags, Image
 
 from tests.support.errors import get_error
 from tests.support.media import create_photo, encode_image, post_media, upload_photo
+from tests.support.waiting import wait_until
+from treeward.database import POOL_SIZE
 
 # The transposition that a camera applies to an upright scene, by EXIF orientation.
 SENSOR_TRANSPOSITIONS = {
@@ -133,3 +137,20 @@ def test_photo_with_a_malformed_exif_tag_is_stored_upright(ranger):
     key = upload_photo(ranger, encode_image(create_marked_image(), exif=malformed_exif))
 
     assert download_image(ranger, key).size == (64, 96)
+
+
+def test_uploads_that_wait_for_decoding_do_not_block_other_routes(ranger, monkeypatch):
+    upload_count = POOL_SIZE + 1
+    admitted_uploads = []
+    monkeypatch.setattr(
+        "treeward.media.router.enforce_rate_limit", lambda *_: admitted_uploads.append(True)
+    )
+    decoding_lock = threading.Lock()
+    monkeypatch.setattr("treeward.media.photos.decoding_semaphore", decoding_lock)
+
+    with ThreadPoolExecutor(upload_count) as executor, decoding_lock:
+        for _ in range(upload_count):
+            executor.submit(upload_photo, ranger)
+        wait_until(lambda: len(admitted_uploads) == upload_count, timeout_seconds=20)
+
+        assert ranger.get("/me").status_code == 200

@@ -1,6 +1,5 @@
 """Validates uploaded voice recordings."""
 
-import struct
 from io import BytesIO
 
 from tinytag import TinyTag, TinyTagException
@@ -10,7 +9,8 @@ from treeward.errors import InvalidInputError
 MAX_AUDIO_BYTES = 2 * 1024 * 1024
 MAX_AUDIO_SECONDS = 60
 AUDIO_TOLERANCE_SECONDS = 1
-BOX_HEADER = struct.Struct(">I4s")
+# An MP4 box starts with a 32-bit size and a four-letter type.
+BOX_HEADER_BYTES = 8
 # A box's size is this value when the real size follows in 64 bits, and 0 when it ends the file.
 LARGE_SIZE_MARKER = 1
 
@@ -18,13 +18,13 @@ LARGE_SIZE_MARKER = 1
 def has_complete_samples(content: bytes) -> bool:
     """TinyTag reads only the header, which declares the full duration of a truncated file too."""
     offset = 0
-    while offset + BOX_HEADER.size <= len(content):
-        box_size, box_type = BOX_HEADER.unpack_from(content, offset)
+    while offset + BOX_HEADER_BYTES <= len(content):
+        box_size = int.from_bytes(content[offset : offset + 4])
         if box_size == LARGE_SIZE_MARKER:
             box_size = int.from_bytes(content[offset + 8 : offset + 16])
-        if box_type == b"mdat":
+        if content[offset + 4 : offset + 8] == b"mdat":
             return offset + box_size <= len(content)
-        offset += max(box_size, BOX_HEADER.size)
+        offset += max(box_size, BOX_HEADER_BYTES)
     return False
 
 

@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from treeward.clock import get_current_time
 from treeward.database import Base
 
+# Hexadecimal digits: 128 random bits.
+KEY_LENGTH = 32
+
 
 class MediaKind(StrEnum):
     PHOTO = "photo"

@@ -1,55 +1,17 @@
-import hashlib
-import secrets
 from datetime import timedelta
 from functools import partial
 
-from anyio import from_thread
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, delete, update
 from sqlalchemy.orm import Session
 
 from treeward.clock import get_current_time
-from treeward.database import acquire_advisory_lock, run_after_commit
+from treeward.database import run_after_commit
 from treeward.errors import InvalidInputError, NotFoundError
-from treeward.media import photos
-from treeward.media.audio import measure_audio_duration
 from treeward.media.models import Media, MediaKind
-from treeward.media.storage import Variant, delete_media_files, write_media_files
+from treeward.media.storage import delete_media_files
 from treeward.users.models import User
 
 UNATTACHED_MEDIA_LIFETIME = timedelta(days=7)
-
-
-def store_media(session: Session, owner: User, content: bytes) -> Media:
-    """The same bytes from the same owner return the same media until it is attached.
-
-    Call it from a request thread: the files are written on the event loop.
-    """
-    content_hash = hashlib.sha256(content).hexdigest()
-    acquire_advisory_lock(session, f"media:{owner.id}:{content_hash}")
-    existing_media = session.scalar(
-        select(Media).where(
-            Media.owner_id == owner.id, Media.content_hash == content_hash, ~Media.is_attached
-        )
-    )
-    if existing_media is not None:
-        return existing_media
-
-    media = Media(key=secrets.token_hex(16), owner_id=owner.id, content_hash=content_hash)
-    try:
-        image = photos.decode_photo(content)
-    except photos.UnsupportedFormatError:
-        media.kind = MediaKind.AUDIO
-        media.duration_seconds = measure_audio_duration(content)
-        files = {Variant.AUDIO: content}
-    else:
-        media.kind = MediaKind.PHOTO
-        files = {
-            Variant.PHOTO: photos.encode_jpeg(image, photos.FULL_SIZE_PIXELS),
-            Variant.THUMBNAIL: photos.encode_jpeg(image, photos.THUMBNAIL_SIZE_PIXELS),
-        }
-    from_thread.run(write_media_files, media.key, files)
-    session.add(media)
-    return media
 
 
 def attach_media(session: Session, owner: User, key: str, kind: MediaKind) -> Media:

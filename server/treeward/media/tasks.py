@@ -4,11 +4,9 @@ from sqlalchemy.orm import Session
 from treeward.clock import get_current_time
 from treeward.database import open_transaction
 from treeward.jobs import celery_app
-from treeward.media.models import Media
+from treeward.media.models import KEY_LENGTH, Media
 from treeward.media.service import UNATTACHED_MEDIA_LIFETIME, delete_unattached_media
 from treeward.media.storage import delete_media_files, list_media_directories
-
-KEY_LENGTH = 32
 
 
 def delete_orphaned_files(session: Session) -> None:
