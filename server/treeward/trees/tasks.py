@@ -14,7 +14,7 @@ from treeward.events.publisher import publish_user_event
 from treeward.events.schemas import SpeciesRecognisedEvent
 from treeward.geography import Position
 from treeward.jobs import celery_app, enqueue_after_commit
-from treeward.media.photos import decode_photo
+from treeward.media.photos import RECOGNITION_SIZE_PIXELS, decode_photo
 from treeward.media.storage import Variant, get_media_path
 from treeward.recognition.service import recognise_species
 from treeward.trees.models import SpeciesState, Tree
@@ -24,7 +24,6 @@ from treeward.trees.service import assign_species, find_locked_tree, publish_tre
 
 logger = logging.getLogger(__name__)
 
-RECOGNITION_SIZE_PIXELS = 640
 OVERDUE_RECOGNITION_AGE = timedelta(minutes=1)
 MAX_REQUEUED_TREE_COUNT = 200
 
