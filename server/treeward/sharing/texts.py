@@ -48,11 +48,11 @@ TEXTS = {
     "game.flight": ("Acorn Flight", "Eichelflug"),
     "game.waste": ("Hedgehog Sort", "Igel räumt auf"),
     "game.leaf": ("Find the Leaf", "Finde das Blatt"),
-    "game.size": ("Guess the Size", "Schätz die Größe"),
+    "game.size": ("Guess the Size", "Wie groß?"),
     "challenge.title": ("{name} challenges you!", "{name} fordert dich heraus!"),
     "challenge.description": (
         "Can you beat a score of {score} in {game}? Play in your browser, without the app.",
-        "Schaffst du in „{game}“ mehr als {score}? Spiel im Browser, ganz ohne App.",
+        "Schaffst du bei „{game}“ mehr als {score}? Spiel im Browser, ganz ohne App.",
     ),
     "challenge.score": ("To beat: {score}", "Zu schlagen: {score}"),
     "challenge.play": ("Play now", "Jetzt spielen"),

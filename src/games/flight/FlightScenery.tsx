@@ -2,8 +2,6 @@ import Clouds from '@assets/games/flight/clouds.svg';
 import Forest from '@assets/games/flight/forest.svg';
 import Ground from '@assets/games/flight/ground.svg';
 import Hills from '@assets/games/flight/hills.svg';
-import DaySky from '@assets/games/flight/sky-day.svg';
-import SunsetSky from '@assets/games/flight/sky-sunset.svg';
 import Sun from '@assets/games/flight/sun.svg';
 import type { FC } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +12,9 @@ import Animated, {
   useReducedMotion,
 } from 'react-native-reanimated';
 import type { SvgProps } from 'react-native-svg';
+
+import { Gradient } from '@/components/base/Gradient';
+import { gameColors } from '@/styles/tokens/gameColors';
 
 import { type FlightLoop, getBirdPosition } from './frameLoop';
 import { MAX_VIEW_WIDTH, MOVING_LAYER_STYLE, WORLD_HEIGHT } from './layout';
@@ -67,9 +68,9 @@ export function FlightBackground({ loop }: SceneryProps) {
   }));
   return (
     <>
-      <DaySky width="100%" height={WORLD_HEIGHT} />
+      <Gradient colors={gameColors.daySky} />
       <Animated.View style={[StyleSheet.absoluteFill, skyStyle]}>
-        <SunsetSky width="100%" height={WORLD_HEIGHT} />
+        <Gradient colors={gameColors.sunsetSky} />
       </Animated.View>
       <Animated.View style={[styles.sun, sunStyle]}>
         <Sun width={SUN_SIZE} height={SUN_SIZE} />

@@ -9,9 +9,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FluentEmoji } from '@/components/art/FluentEmoji';
+import { Gradient } from '@/components/base/Gradient';
 import { IconButton } from '@/components/base/IconButton';
 import { Text } from '@/components/base/Text';
 import { createStyles, MIN_TARGET_SIZE, spacing } from '@/styles';
+import { gameColors } from '@/styles/tokens/gameColors';
 
 import { GameMascot } from './GameMascot';
 import type { GameId } from './types';
@@ -58,7 +60,8 @@ export function GameStage(props: GameStageProps) {
       <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
         <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
-            <Stage width="100%" height="100%" />
+            <Gradient colors={gameColors.stage} />
+            <Stage width="100%" height="100%" style={StyleSheet.absoluteFill} />
           </View>
           <View style={styles.titles}>
             <View style={styles.overline}>
