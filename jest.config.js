@@ -26,7 +26,7 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first test of a file includes Babel's transformation of its lazily required modules.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   // TanStack Query's garbage collection timers outlive a test by minutes.
   forceExit: true,
 };

@@ -73,6 +73,7 @@ async function waitForUrls(urls) {
 }
 
 module.exports = {
+  exitWithMessage,
   requireFreePorts,
   requireServerPackages,
   runCommand,

@@ -52,7 +52,8 @@ async function startDevelopmentStack() {
       scheduler,
       inbox,
       metro: `npx expo start --dev-client --port ${METRO_PORT}`,
-      preview: `npx expo start dev --localhost --port ${stack.ports.preview}`,
+      // The SVG transformer finds .svgrrc only when the working directory is the project's.
+      preview: `cd dev && npx expo start --localhost --port ${stack.ports.preview}`,
       guest: guestPage,
     },
     env,
