@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { type ColorName, createStyles, MIN_TARGET_SIZE, useTheme } from '@/styles';
+import { type ColorName, createStyles, MIN_TARGET_SIZE, useHasLargeText, useTheme } from '@/styles';
 
 import { EitBadge } from './EitBadge';
 import { Icon, type IconName } from './Icon';
@@ -49,6 +49,7 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const labelColor = LABEL_COLORS[variant];
   return (
     <PressableScale
@@ -59,7 +60,7 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], isDisabled && styles.disabled, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={labelColor} />}
+      {icon && !isLoading && !hasLargeText && <Icon name={icon} size={20} color={labelColor} />}
       <Text
         variant={variant === 'link' ? 'label' : 'button'}
         color={labelColor}

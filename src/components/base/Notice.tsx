@@ -1,6 +1,6 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { createStyles, type Tone, tones, useTheme } from '@/styles';
+import { createStyles, type Tone, tones, useHasLargeText, useTheme } from '@/styles';
 
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -26,10 +26,11 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { tint, text } = tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor: colors[tint] }, style]}>
-      <Icon name={icon} size={20} color={text} />
+      {!hasLargeText && <Icon name={icon} size={20} color={text} />}
       <View style={styles.texts}>
         {title ? <Text variant="label">{title}</Text> : null}
         <Text variant="caption" color="text">

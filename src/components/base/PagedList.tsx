@@ -93,7 +93,7 @@ export function PagedList<Item>({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   header: { gap: spacing.ms, paddingBottom: spacing.ms },
   gap: { height: spacing.sm },
   footer: { paddingTop: spacing.sm },

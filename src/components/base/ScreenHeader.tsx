@@ -29,6 +29,7 @@ export function ScreenHeader({
   const navigation = use(NavigationContext);
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
+  const hasDetail = Boolean(detail) && !hasLargeText;
   return (
     <View style={styles.header}>
       {leading !== 'none' && (
@@ -43,15 +44,15 @@ export function ScreenHeader({
         variant={leading === 'none' ? 'title' : 'section'}
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
-        style={styles.title}
+        style={[styles.title, !hasDetail && styles.fill]}
       >
         {title}
       </Text>
-      {detail && !hasLargeText ? (
+      {hasDetail && (
         <Text variant="caption" align="right" style={styles.detail}>
           {detail}
         </Text>
-      ) : null}
+      )}
       {headerRight}
     </View>
   );
@@ -65,6 +66,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
-  detail: { flexGrow: 1, flexBasis: 0, minWidth: 56 },
+  title: { flexShrink: 1 },
+  fill: { flexGrow: 1 },
+  detail: { flexGrow: 1, flexBasis: 0, minWidth: 48 },
 }));

@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string>({
               variant="captionStrong"
               color={isSelected ? 'primary' : 'muted'}
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={isPill ? 1.25 : 1.4}
             >
               {option.label}
             </Text>
@@ -84,7 +84,7 @@ const useStyles = createStyles(({ colors, isDark, radii, shadows, spacing }) => 
     borderRadius: radii.control,
     backgroundColor: colors.inset,
   },
-  pillTab: { flex: 1, padding: spacing.sm },
+  pillTab: { flexGrow: 1, flexShrink: 1, padding: spacing.sm },
   pillIndicator: {
     position: 'absolute',
     inset: 3,

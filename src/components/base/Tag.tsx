@@ -36,7 +36,7 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     gap: spacing.xs,
     paddingVertical: 5,
     paddingHorizontal: 10,
-    borderRadius: radii.round,
+    borderRadius: radii.card,
   },
   label: { flexShrink: 1 },
 }));

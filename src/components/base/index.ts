@@ -30,6 +30,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonList } from './Skeleton';
 export { StatTile } from './StatTile';
+export { SummaryCard } from './SummaryCard';
 export { Switch } from './Switch';
 export { Tag } from './Tag';
 export { Text } from './Text';

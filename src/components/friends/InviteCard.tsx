@@ -9,7 +9,7 @@ import { useServices } from '@/services';
 import { createStyles } from '@/styles';
 
 /** With less room beside the QR code, the code moves below the text. */
-const MIN_TEXT_WIDTH = 120;
+const MIN_TEXT_WIDTH = 160;
 
 export function InviteCard() {
   const { t } = useTranslation(['friends', 'common']);
@@ -72,7 +72,13 @@ export function InviteCard() {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.md },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.ms },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.ms,
+  },
   texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1 },

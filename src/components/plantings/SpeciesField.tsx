@@ -7,7 +7,7 @@ import { SpeciesPickerModal } from '@/components/species/SpeciesPickerModal';
 import { TreePhoto } from '@/components/trees/TreePhoto';
 import type { PlantFields } from '@/drafts/itemDrafts';
 import { useSpeciesCatalogue } from '@/hooks/species/useSpeciesCatalogue';
-import { createStyles } from '@/styles';
+import { createStyles, useHasLargeText } from '@/styles';
 
 const PORTRAIT_SIZE = 64;
 
@@ -22,11 +22,17 @@ interface SpeciesFieldProps {
 export function SpeciesField({ value, error, onChange }: SpeciesFieldProps) {
   const { t } = useTranslation('plantings');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { getSpecies, getSpeciesName } = useSpeciesCatalogue();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { speciesName, speciesTaxonId } = value;
   const title = getSpeciesName(speciesTaxonId) ?? (speciesName || t('form.chooseSpecies'));
   const scientificName = getSpecies(speciesTaxonId)?.scientificName;
+  const picture = speciesName ? (
+    <TreePhoto speciesTaxonId={speciesTaxonId} style={styles.portrait} />
+  ) : (
+    <IconBadge icon="sprout" tone="planting" shape="square" size={PORTRAIT_SIZE} />
+  );
 
   function selectSpecies(species: PlantedSpecies) {
     setIsPickerVisible(false);
@@ -42,11 +48,7 @@ export function SpeciesField({ value, error, onChange }: SpeciesFieldProps) {
         onPress={() => setIsPickerVisible(true)}
         style={[styles.card, speciesName !== '' && styles.selected]}
       >
-        {speciesName ? (
-          <TreePhoto speciesTaxonId={speciesTaxonId} style={styles.portrait} />
-        ) : (
-          <IconBadge icon="sprout" tone="planting" shape="square" size={PORTRAIT_SIZE} />
-        )}
+        {!hasLargeText && picture}
         <View style={styles.texts}>
           <Text variant="subtitle">{title}</Text>
           {scientificName && (

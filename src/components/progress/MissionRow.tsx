@@ -42,10 +42,12 @@ export function MissionRow({
           <Text variant="captionStrong" style={styles.title}>
             {title}
           </Text>
-          {isMissionDone(mission) && <Icon name="check-circle" size={16} color="primary" />}
-          <Text variant="caption">
-            {t('missions.progress', { progress: Math.min(progress, target), target })}
-          </Text>
+          <View style={styles.count}>
+            {isMissionDone(mission) && <Icon name="check-circle" size={16} color="primary" />}
+            <Text variant="caption">
+              {t('missions.progress', { progress: Math.min(progress, target), target })}
+            </Text>
+          </View>
         </View>
         <ProgressBar value={progress / target} accessibilityLabel={title} />
       </View>
@@ -63,5 +65,6 @@ const useStyles = createStyles(({ radii, spacing }) => ({
     alignItems: 'center',
     columnGap: spacing.xs,
   },
+  count: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -103,7 +103,7 @@ function RankSummary({ progress, onPress }: { progress: Progress; onPress: () =>
         <Text
           variant="caption"
           color="onDeepMuted"
-          style={styles.texts}
+          style={styles.threshold}
           maxFontSizeMultiplier={1.3}
         >
           {`${rankName} ·\u00a0${formatNumber(rank.minPoints)}`}
@@ -115,7 +115,7 @@ function RankSummary({ progress, onPress }: { progress: Progress; onPress: () =>
           variant="caption"
           color="onDeepMuted"
           align="right"
-          style={styles.texts}
+          style={styles.threshold}
           maxFontSizeMultiplier={1.3}
         >
           {nextRank && `${t(`ranks.${nextRank.id}`)} ·\u00a0${formatNumber(nextRank.minPoints)}`}
@@ -145,5 +145,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 96 },
   texts: { flex: 1, gap: 2 },
-  scale: { flexDirection: 'row', gap: spacing.sm },
+  scale: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  threshold: { flexShrink: 1 },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Icon, type IconName, Text } from '@/components/base';
+import { Icon, type IconName, SummaryCard, Text } from '@/components/base';
 import { usePendingCount, useQueueSnapshot } from '@/hooks/queue';
 import { getItemStatus, type QueueSnapshot } from '@/queue';
 import { createStyles } from '@/styles';
@@ -28,11 +28,14 @@ export function QueueSummary({ now }: { now: number }) {
   const pendingCount = usePendingCount();
   const state = getSummaryState(useQueueSnapshot(), now);
   return (
-    <Card variant="deep" padding="ms" style={styles.card}>
-      <View style={styles.iconFrame}>
-        <Icon name={ICONS[state]} color="onDeep" />
-      </View>
-      <View aria-live="polite" style={styles.texts}>
+    <SummaryCard
+      picture={
+        <View style={styles.iconFrame}>
+          <Icon name={ICONS[state]} color="onDeep" />
+        </View>
+      }
+    >
+      <View aria-live="polite">
         <Text variant="button" color="onDeep">
           {state === 'allSent'
             ? t('summary.allSentTitle')
@@ -42,16 +45,14 @@ export function QueueSummary({ now }: { now: number }) {
           {t(`summary.${state}`)}
         </Text>
       </View>
-    </Card>
+    </SummaryCard>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms, minHeight: 72 },
+const useStyles = createStyles(({ colors, radii }) => ({
   iconFrame: {
     padding: 11,
     borderRadius: radii.round,
     backgroundColor: colors.deepGreenLight,
   },
-  texts: { flex: 1, gap: 2 },
 }));

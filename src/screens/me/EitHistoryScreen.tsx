@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EitCoin } from '@/components/art';
-import { Card, EmptyState, PagedList, Screen, Text } from '@/components/base';
+import { EmptyState, PagedList, Screen, SummaryCard, Text } from '@/components/base';
 import { LedgerRow } from '@/components/progress/LedgerRow';
 import { useScanAction, useSession } from '@/hooks';
 import { useLedgerQuery } from '@/hooks/progress/progressQueries';
-import { createStyles } from '@/styles';
 
 export function EitHistoryScreen() {
   const { t } = useTranslation(['progress', 'common']);
-  const styles = useStyles();
   const { user } = useSession();
   const scanAction = useScanAction();
   const ledgerQuery = useLedgerQuery();
@@ -23,17 +20,14 @@ export function EitHistoryScreen() {
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <LedgerRow entry={item} />}
         header={
-          <Card variant="deep" style={styles.balance}>
-            <EitCoin size={56} />
-            <View style={styles.texts}>
-              <Text variant="title" color="rewardOnDeep">
-                {t('common:eitAmount', { amount: user.eitBalance })}
-              </Text>
-              <Text variant="caption" color="onDeepMuted">
-                {t('history.explanation')}
-              </Text>
-            </View>
-          </Card>
+          <SummaryCard picture={<EitCoin size={56} />}>
+            <Text variant="title" color="rewardOnDeep">
+              {t('common:eitAmount', { amount: user.eitBalance })}
+            </Text>
+            <Text variant="caption" color="onDeepMuted">
+              {t('history.explanation')}
+            </Text>
+          </SummaryCard>
         }
         empty={
           <EmptyState
@@ -47,8 +41,3 @@ export function EitHistoryScreen() {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  balance: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-}));

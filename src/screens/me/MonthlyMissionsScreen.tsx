@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Progress } from '@/api/progress';
 import { MissionBadge } from '@/components/art';
-import { Card, QueryState, Screen, SectionHeader, Text } from '@/components/base';
+import { Card, QueryState, Screen, SectionHeader, SummaryCard, Text } from '@/components/base';
 import { isMissionDone, MissionRow } from '@/components/progress/MissionRow';
 import { useFormat } from '@/hooks';
 import { useProgressQuery } from '@/hooks/progress/progressQueries';
@@ -35,22 +35,19 @@ function CurrentMissions({ missions }: { missions: Progress['missions'] }) {
 
   return (
     <>
-      <Card variant="deep" style={styles.summary}>
-        <MissionBadge size={80} />
-        <View style={styles.texts}>
-          <Text variant="overline" color="onDeepMuted">
-            {t('missions.daysLeft', { count: missions.daysLeft })}
-          </Text>
-          <Text variant="section" color="onDeep">
-            {isComplete
-              ? t('missions.badgeEarned')
-              : t('missions.doneCount', { doneCount, total: missions.items.length })}
-          </Text>
-          <Text variant="caption" color="onDeepMuted">
-            {t(isComplete ? 'missions.completeMessage' : 'missions.goal', { month })}
-          </Text>
-        </View>
-      </Card>
+      <SummaryCard picture={<MissionBadge size={80} />}>
+        <Text variant="overline" color="onDeepMuted">
+          {t('missions.daysLeft', { count: missions.daysLeft })}
+        </Text>
+        <Text variant="section" color="onDeep">
+          {isComplete
+            ? t('missions.badgeEarned')
+            : t('missions.doneCount', { doneCount, total: missions.items.length })}
+        </Text>
+        <Text variant="caption" color="onDeepMuted">
+          {t(isComplete ? 'missions.completeMessage' : 'missions.goal', { month })}
+        </Text>
+      </SummaryCard>
       <Card style={styles.missions}>
         {missions.items.map((mission) => (
           <MissionRow key={mission.kind} mission={mission} pictureSize={48} />
@@ -69,12 +66,12 @@ function EarnedBadges({ months }: { months: readonly string[] }) {
     <>
       <SectionHeader title={t('missions.badges')} />
       {months.length === 0 ? (
-        <Card variant="inset" style={styles.summary}>
-          <MissionBadge size={48} style={styles.lockedBadge} />
-          <Text variant="caption" style={styles.texts}>
-            {t('missions.noBadges')}
-          </Text>
-        </Card>
+        <SummaryCard
+          variant="inset"
+          picture={<MissionBadge size={48} style={styles.lockedBadge} />}
+        >
+          <Text variant="caption">{t('missions.noBadges')}</Text>
+        </SummaryCard>
       ) : (
         <View style={styles.badges}>
           {months.map((month) => (
@@ -91,8 +88,6 @@ function EarnedBadges({ months }: { months: readonly string[] }) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
   missions: { gap: spacing.md },
   lockedBadge: { opacity: 0.45 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

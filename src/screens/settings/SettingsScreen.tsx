@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Avatar } from '@/components/art';
-import { Card, ListRow, Screen, Sheet, Switch, Text } from '@/components/base';
+import { ListRow, Screen, Sheet, SummaryCard, Switch, Text } from '@/components/base';
 import { AccountSection } from '@/components/settings/AccountSection';
 import { DisplayNameForm } from '@/components/settings/DisplayNameForm';
 import { LanguageSheet } from '@/components/settings/LanguageSheet';
@@ -25,17 +24,14 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
 
   return (
     <Screen title={t('title')}>
-      <Card variant="deep" style={styles.profile}>
-        <Avatar userId={user.id} size={56} />
-        <View style={styles.profileTexts}>
-          <Text variant="section" color="onDeep">
-            {user.displayName}
-          </Text>
-          <Text variant="caption" color="onDeepMuted">
-            {user.email}
-          </Text>
-        </View>
-      </Card>
+      <SummaryCard picture={<Avatar userId={user.id} size={56} />}>
+        <Text variant="section" color="onDeep">
+          {user.displayName}
+        </Text>
+        <Text variant="caption" color="onDeepMuted">
+          {user.email}
+        </Text>
+      </SummaryCard>
 
       <SettingsSection title={t('sections.profile')}>
         <ListRow
@@ -95,7 +91,5 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  profile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  profileTexts: { flex: 1 },
   switchRow: { paddingVertical: spacing.ms, paddingHorizontal: spacing.md },
 }));

@@ -2,6 +2,7 @@ import { type ColorName, darkColors, lightColors } from './colors';
 import { tones } from './tones';
 
 const MIN_TEXT_CONTRAST = 4.5;
+const MIN_CONTROL_CONTRAST = 3;
 
 function getLuminance(hexColor: string): number {
   return [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
@@ -32,12 +33,18 @@ const COLOR_PAIRS = [
   ...Object.values(tones).flatMap(({ text, tint }) => combineColors([text, 'muted'], [tint])),
 ];
 
-it.each([
+const THEMES = [
   ['light', lightColors],
   ['dark', darkColors],
-])('gives all text a contrast of 4.5 in the %s theme', (_, colors) => {
+] as const;
+
+it.each(THEMES)('gives all text a contrast of 4.5 in the %s theme', (_, colors) => {
   const weakPairs = COLOR_PAIRS.filter(
     ([text, background]) => getContrast(colors[text], colors[background]) < MIN_TEXT_CONTRAST,
   );
   expect(weakPairs).toEqual([]);
+});
+
+it.each(THEMES)('gives the border of a field a contrast of 3 in the %s theme', (_, colors) => {
+  expect(getContrast(colors.borderStrong, colors.surface)).toBeGreaterThan(MIN_CONTROL_CONTRAST);
 });
