@@ -1,4 +1,4 @@
-"""Evaluate the server's recogniser beside the reference model. It needs only the server's packages."""
+"""Evaluate the server's recogniser beside the reference model. It does not need PyTorch."""
 
 import argparse
 from collections.abc import Sequence
@@ -51,9 +51,8 @@ def print_scores(title: str, rankings: Sequence[Ranking], labels: Sequence[str])
 
 
 def print_share(title: str, outcomes: Sequence[bool]) -> None:
-    print(
-        f"{title:<52} {sum(outcomes)} of {len(outcomes)} ({sum(outcomes) / max(len(outcomes), 1):.1%})"
-    )
+    count, total = sum(outcomes), len(outcomes)
+    print(f"{title:<52} {count} of {total} ({count / max(total, 1):.1%})")
 
 
 def compute_reference_probabilities(directory: Path, images: Sequence[Image.Image]) -> np.ndarray:

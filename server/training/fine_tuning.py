@@ -23,7 +23,7 @@ BATCH_SIZE = 48
 # Shards run on separate workers, which synchronise once per step instead of once per operator.
 SHARD_SIZE = 12
 STEPS_PER_ROUND = 50
-MUON_RATE = 0.002
+MUON_RATE = 0.0015
 ADAM_RATE = 0.0005
 HEAD_RATE = 0.0005
 RIDGE_PENALTY = 0.02

@@ -39,7 +39,7 @@ def parse_arguments() -> argparse.Namespace:
         help="more photos, such as those of `treeward export-confirmed-scans`; repeatable",
     )
     parser.add_argument("--distillation-rounds", type=int, default=110, help="384 crops each")
-    parser.add_argument("--fine-tuning-rounds", type=int, default=24, help="2,400 crops each")
+    parser.add_argument("--fine-tuning-rounds", type=int, default=12, help="2,400 crops each")
     parser.add_argument("--workers", type=int, default=2, help="threads")
     parser.add_argument("--seed", type=int, default=0)
     return parser.parse_args()

@@ -6,6 +6,7 @@ import numpy as np
 from numpy.typing import NDArray
 from PIL import Image
 
+from treeward.languages import LocalisedText
 from treeward.recognition.location_prior import (
     Neighbour,
     apply_location_prior,
@@ -16,7 +17,6 @@ from treeward.recognition.schemas import GenusSuggestion, Recognition, Suggestio
 from treeward.recognition.species_index import SpeciesIndex
 from treeward.recognition.views import create_views
 from treeward.species.catalogue import find_genus, list_species
-from treeward.species.schemas import LocalisedText
 
 SUGGESTION_COUNT = 3
 CONFIDENT_SPECIES_PROBABILITY = 0.6

@@ -1,4 +1,4 @@
-from contextlib import asynccontextmanager
+from functools import partial
 from typing import Annotated
 
 from anyio import CapacityLimiter, to_thread
@@ -7,10 +7,10 @@ from sqlalchemy.orm import Session
 
 from treeward.auth.dependencies import BearerToken
 from treeward.auth.sessions import authenticate_token
-from treeward.dependencies import get_session
+from treeward.dependencies import run_in_transaction
 from treeward.errors import InvalidInputError
 from treeward.geography import Latitude, Longitude, Position
-from treeward.media.photos import MAX_PHOTO_BYTES, decode_photo
+from treeward.media.photos import MAX_PHOTO_BYTES, RECOGNITION_SIZE_PIXELS, decode_photo
 from treeward.media.router import MULTIPART_OVERHEAD_BYTES
 from treeward.rate_limits import enforce_rate_limit
 from treeward.recognition.location_prior import Neighbour
@@ -18,7 +18,6 @@ from treeward.recognition.schemas import Recognition
 from treeward.recognition.service import list_neighbours, load_recogniser
 
 MAX_PHOTO_COUNT = 3
-RECOGNITION_SIZE_PIXELS = 640
 RECOGNITION_LIMIT_PER_USER = "2000/hour"
 
 # Further recognitions wait without a worker thread, so that they cannot stall other routes.
@@ -62,9 +61,7 @@ async def recognise_scan(
 ) -> Recognition:
     """Suggest species for one to three photos of one tree. The photos are not stored."""
     position = parse_position(lat, lng)
-    # Unlike DatabaseSession, this returns the connection before the wait for inference.
-    async with asynccontextmanager(get_session)(request) as session:
-        neighbours = await to_thread.run_sync(
-            authorise_and_list_neighbours, session, token, position
-        )
+    neighbours = await run_in_transaction(
+        request, partial(authorise_and_list_neighbours, token=token, position=position)
+    )
     return await to_thread.run_sync(recognise_uploads, file, neighbours, limiter=inference_limiter)

@@ -1,7 +1,7 @@
 from pydantic import Field
 
+from treeward.languages import LocalisedText
 from treeward.schemas import ApiModel
-from treeward.species.schemas import LocalisedText
 
 
 class Suggestion(ApiModel):

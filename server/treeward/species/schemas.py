@@ -1,12 +1,8 @@
 from typing import Self
 
+from treeward.languages import LocalisedText
 from treeward.schemas import ApiModel
 from treeward.species.catalogue import CrownForm, LeafType, Species
-
-
-class LocalisedText(ApiModel):
-    en: str
-    de: str
 
 
 class CatalogueSpecies(ApiModel):
