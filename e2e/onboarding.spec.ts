@@ -59,7 +59,7 @@ test('a user who denies location sets the home area with a pin', async ({ openPh
   const email = await signIn(page);
   await submitProfile(page, 'Urs');
   await pressButton(page, 'Use my location');
-  await expect(page.getByText('Treeward may not use your location')).toBeVisible();
+  await expect(page.getByText('Location is off for Treeward')).toBeVisible();
   await pressButton(page, 'Place a pin instead');
   await page.getByRole('textbox', { name: 'Latitude and longitude' }).fill('47.37, 8.54');
   await pressButton(page, 'Use this position');

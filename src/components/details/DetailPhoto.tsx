@@ -1,22 +1,30 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type StyleProp, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { FullScreenModal, PressableScale, RemotePhoto, Screen } from '@/components/base';
 import { createStyles } from '@/styles';
 
-export const DETAIL_PHOTO_HEIGHT = 240;
+const WINDOW_HEIGHT_RATIO = 0.28;
 
 interface DetailPhotoProps {
   title: string;
-  uri: string | undefined;
+  uri?: string;
   photoKey: string | null;
-  fallback: ReactNode;
+  fallback?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Proportional to the window, so that a small phone still shows the text below the photo. */
+export function useDetailPhotoHeight(): number {
+  return Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
 }
 
 /** A cropped photo that opens uncropped on a tap. */
-export function DetailPhoto({ title, ...photoProps }: DetailPhotoProps) {
+export function DetailPhoto({ title, style, ...photoProps }: DetailPhotoProps) {
   const { t } = useTranslation('queue');
   const styles = useStyles();
+  const height = useDetailPhotoHeight();
   const [isExpanded, setIsExpanded] = useState(false);
   const closePhoto = () => setIsExpanded(false);
   return (
@@ -25,7 +33,7 @@ export function DetailPhoto({ title, ...photoProps }: DetailPhotoProps) {
         accessibilityLabel={t('detail.openPhoto')}
         onPress={() => setIsExpanded(true)}
       >
-        <RemotePhoto {...photoProps} style={styles.cropped} />
+        <RemotePhoto {...photoProps} style={[styles.cropped, { height }, style]} />
       </PressableScale>
       <FullScreenModal isVisible={isExpanded} accessibilityLabel={title} onClose={closePhoto}>
         <Screen
@@ -48,6 +56,6 @@ export function DetailPhoto({ title, ...photoProps }: DetailPhotoProps) {
 }
 
 const useStyles = createStyles(({ colors, radii }) => ({
-  cropped: { height: DETAIL_PHOTO_HEIGHT, borderRadius: radii.hero },
+  cropped: { borderRadius: radii.hero },
   expanded: { flex: 1, backgroundColor: colors.background },
 }));

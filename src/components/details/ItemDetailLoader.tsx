@@ -5,7 +5,7 @@ import { QueryState, Screen, Skeleton, SkeletonList } from '@/components/base';
 import type { RecordQuery } from '@/hooks/queue/useRecordQuery';
 import { useTheme } from '@/styles';
 
-import { DETAIL_PHOTO_HEIGHT } from './DetailPhoto';
+import { useDetailPhotoHeight } from './DetailPhoto';
 
 interface ItemDetailLoaderProps<Data> {
   screenTitle: string;
@@ -21,6 +21,7 @@ export function ItemDetailLoader<Data>({
   children,
 }: ItemDetailLoaderProps<Data>) {
   const { radii } = useTheme();
+  const photoHeight = useDetailPhotoHeight();
   if (query.data !== undefined && !isRefusal(query.error)) return children(query.data);
   return (
     <Screen title={screenTitle}>
@@ -28,7 +29,7 @@ export function ItemDetailLoader<Data>({
         query={query}
         skeleton={
           <>
-            <Skeleton height={DETAIL_PHOTO_HEIGHT} radius={radii.hero} />
+            <Skeleton height={photoHeight} radius={radii.hero} />
             <Skeleton height={32} width="60%" />
             <SkeletonList rowCount={2} rowHeight={96} />
           </>

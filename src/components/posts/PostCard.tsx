@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Post } from '@/api/posts';
 import { Avatar } from '@/components/art';
 import { Card, IconButton, PressableScale, RemotePhoto, Tag, Text } from '@/components/base';
+import { DetailPhoto } from '@/components/details/DetailPhoto';
 import { useFormat, useUserName } from '@/hooks';
 import type { PostActions } from '@/hooks/posts/usePostActions';
 import { createStyles, MIN_TARGET_SIZE } from '@/styles';
@@ -28,13 +29,11 @@ export function PostCard({ post, actions, onOpen }: PostCardProps) {
       <Text selectable={!onOpen} style={styles.text}>
         {post.text}
       </Text>
-      {post.photoKey && (
-        <RemotePhoto
-          photoKey={post.photoKey}
-          contentFit={onOpen ? 'cover' : 'contain'}
-          accessibilityLabel={onOpen ? undefined : t('photo', { name })}
-          style={[styles.photo, !onOpen && styles.detailPhoto]}
-        />
+      {post.photoKey && onOpen && (
+        <RemotePhoto photoKey={post.photoKey} style={[styles.photo, styles.feedPhoto]} />
+      )}
+      {post.photoKey && !onOpen && (
+        <DetailPhoto title={t('photo', { name })} photoKey={post.photoKey} style={styles.photo} />
       )}
     </>
   );
@@ -93,6 +92,6 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   tag: { marginTop: spacing.sm, marginHorizontal: spacing.sm, maxWidth: '95%' },
   content: { minHeight: MIN_TARGET_SIZE },
   text: { padding: spacing.sm },
-  photo: { aspectRatio: 16 / 10, marginTop: spacing.xs, borderRadius: radii.control },
-  detailPhoto: { aspectRatio: 1 },
+  photo: { marginTop: spacing.xs, borderRadius: radii.control },
+  feedPhoto: { aspectRatio: 16 / 10 },
 }));

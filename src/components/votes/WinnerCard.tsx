@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Candidate } from '@/api/votes';
 import { Scene, TreePortrait } from '@/components/art';
-import { Card, Icon, RemotePhoto, Tag, Text } from '@/components/base';
+import { Card, Icon, RemotePhoto, SummaryCard, Tag, Text } from '@/components/base';
 import { useSpeciesCatalogue } from '@/hooks/species/useSpeciesCatalogue';
 import { useTreeName } from '@/hooks/trees/useTreeName';
 import { useCandidateCaption } from '@/hooks/votes/useCandidateCaption';
@@ -60,19 +60,15 @@ export function WinnerCard({ winner }: { winner: Candidate }) {
 
 export function NoWinnerCard() {
   const { t } = useTranslation('votes');
-  const styles = useStyles();
   return (
-    <Card variant="deep" style={styles.noWinner}>
-      <Icon name="crown-outline" size={32} color="rewardOnDeep" />
-      <View style={styles.texts}>
-        <Text variant="button" color="onDeep">
-          {t('noWinner.title')}
-        </Text>
-        <Text variant="caption" color="onDeepMuted">
-          {t('noWinner.message')}
-        </Text>
-      </View>
-    </Card>
+    <SummaryCard picture={<Icon name="crown-outline" size={32} color="rewardOnDeep" />}>
+      <Text variant="button" color="onDeep">
+        {t('noWinner.title')}
+      </Text>
+      <Text variant="caption" color="onDeepMuted">
+        {t('noWinner.message')}
+      </Text>
+    </SummaryCard>
   );
 }
 
@@ -103,5 +99,4 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   voteCount: { alignSelf: 'center' },
-  noWinner: { flexDirection: 'row', alignItems: 'center', gap: spacing.ms },
 }));
