@@ -13,6 +13,7 @@ from treeward.games.challenges import get_open_challenge_or_raise
 from treeward.games.models import Challenge
 from treeward.languages import Language, RequestLanguage
 from treeward.sharing.pages import STATIC_PATH, PageLink, SharePage, render_share_page
+from treeward.sharing.previews import get_user_name
 from treeward.sharing.routing import SharePageRoute
 from treeward.sharing.texts import translate_text
 
@@ -26,7 +27,7 @@ router.frontend(
 
 
 def build_challenge_page(language: Language, challenge: Challenge) -> SharePage:
-    name = challenge.challenger.display_name or translate_text(language, "unnamedUser")
+    name = get_user_name(language, challenge.challenger)
     game = translate_text(language, f"game.{challenge.game}")
     score = challenge.challenger_score
     return SharePage(
