@@ -15,6 +15,8 @@ declare module '@tanstack/react-query' {
 }
 
 const RETRY_DELAY_MS = 500;
+/** Never 0: a pending mutation whose screen has closed restarts a timer of this length. */
+const MUTATION_GC_TIME_MS = 1000;
 const PERSISTED_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 export function createQueryClient(): QueryClient {
@@ -28,7 +30,7 @@ export function createQueryClient(): QueryClient {
         retryDelay: RETRY_DELAY_MS,
       },
       // An offline mutation fails with a message instead of running at some later time.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
   });
 }
@@ -58,6 +60,10 @@ export function createPersistOptions(
     }),
     maxAge: PERSISTED_MAX_AGE_MS,
     buster: `${config.version}:${userId}`,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    dehydrateOptions: {
+      shouldDehydrateQuery: shouldPersistQuery,
+      // A restored mutation has no function to run. Game results have their own storage.
+      shouldDehydrateMutation: () => false,
+    },
   };
 }
