@@ -1,5 +1,6 @@
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ConfirmOptions } from '@/feedback/overlayStore';
@@ -13,18 +14,52 @@ interface ConfirmDialogProps {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-export function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+interface DialogLayerProps {
+  title: string;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/**
+ * On iOS the layer is a plain view. An answer can close the sheet under the dialog, and UIKit
+ * ignores the dismissal of a modal while one above it is still being dismissed.
+ */
+function DialogLayer({ title, onDismiss, children }: DialogLayerProps) {
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  if (Platform.OS === 'ios') {
+    return (
+      <View
+        aria-modal
+        accessibilityLabel={title}
+        onAccessibilityEscape={onDismiss}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      accessibilityLabel={options.title}
-      onRequestClose={() => onAnswer(false)}
+      accessibilityLabel={title}
+      onRequestClose={onDismiss}
     >
+      {children}
+    </Modal>
+  );
+}
+
+export function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <DialogLayer title={options.title} onDismiss={() => onAnswer(false)}>
       <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={styles.dialog}>
           <ScrollView style={styles.scroller} contentContainerStyle={styles.texts}>
@@ -50,7 +85,7 @@ export function ConfirmDialog({ options, onAnswer }: ConfirmDialogProps) {
           />
         </View>
       </View>
-    </Modal>
+    </DialogLayer>
   );
 }
 

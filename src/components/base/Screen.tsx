@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '@/styles';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** A tab has a large title and no back button, and the tab bar covers the bottom inset. */
@@ -36,6 +37,7 @@ export function Screen({
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const focusedInputScroll = useFocusedInputScroll();
   const bottomInset = isTab ? 0 : insets.bottom;
   const hasBottom = Boolean(footer) || bottomInset > 0;
   return (
@@ -52,6 +54,7 @@ export function Screen({
         )}
         {isScrollable ? (
           <ScrollView
+            {...focusedInputScroll}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, hasPadding && styles.padded]}
             refreshControl={
