@@ -1,3 +1,4 @@
+import * as NavigationTheme from '@/navigation/useNavigationTheme';
 import { createTestEnvironment } from '@test/createTestEnvironment';
 import { renderApp, renderWithProviders } from '@test/render';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -145,6 +146,22 @@ it("uses the device's language by default", async () => {
     path: '/settings',
   });
   expect(await screen.findByRole('heading', { name: 'Einstellungen' })).toBeOnTheScreen();
+});
+
+it('hides the splash screen when the first render fails', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const environment = createTestEnvironment();
+  const hide = jest.spyOn(environment.services.splashScreen, 'hide');
+  jest.spyOn(NavigationTheme, 'useNavigationTheme').mockImplementation(() => {
+    throw new Error('Render failed');
+  });
+
+  await renderApp({ environment });
+
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(hide).toHaveBeenCalled();
+  jest.mocked(NavigationTheme.useNavigationTheme).mockRestore();
+  consoleError.mockRestore();
 });
 
 it('recovers from a render error', async () => {

@@ -1,11 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { use, useEffect, useState } from 'react';
+import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppNotices } from '@/components/notices/AppNotices';
 import { AccountSetupScreen } from '@/screens/onboarding/AccountSetupScreen';
-import { type LinkSource, useServices } from '@/services';
+import type { LinkSource } from '@/services';
 import { SessionContext } from '@/session/contexts';
 
 import { createLinking } from './linking';
@@ -20,14 +20,11 @@ const Stack = createNativeStackNavigator<RootParamList>();
 /** Links take effect only in the last container, so one opened earlier resumes after onboarding. */
 export function RootNavigator({ links }: { links: LinkSource }) {
   const { t } = useTranslation();
-  const { splashScreen } = useServices();
   const session = use(SessionContext);
   const theme = useNavigationTheme();
   const [linking] = useState(() => createLinking(links));
   const [needsSetup, setNeedsSetup] = useState(session?.user.displayName === null);
   const documentTitle = { formatter: () => t('appName') };
-
-  useEffect(() => splashScreen.hide(), [splashScreen]);
 
   if (!session) {
     return (
