@@ -11,6 +11,8 @@ export interface SendConditions {
 export interface QueueSnapshot extends SendConditions {
   /** The signed-in account's items, oldest first. */
   items: readonly QueueItem[];
+  /** False until the stored items have been read. */
+  isLoaded: boolean;
 }
 
 export type ItemStatus =

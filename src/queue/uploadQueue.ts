@@ -25,6 +25,7 @@ export class UploadQueue {
   private readonly resultListeners = new Set<(result: SendResult) => void>();
   private snapshot: QueueSnapshot = {
     items: [],
+    isLoaded: false,
     connectionType: 'offline',
     photosOnMobileData: false,
   };
@@ -145,10 +146,13 @@ export class UploadQueue {
   };
 
   private loadItems(): Promise<void> {
-    this.loadPromise ??= this.store.loadItems().catch((error: unknown) => {
-      this.loadPromise = null;
-      throw error;
-    });
+    this.loadPromise ??= this.store.loadItems().then(
+      () => this.publishSnapshot({ isLoaded: true }),
+      (error: unknown) => {
+        this.loadPromise = null;
+        throw error;
+      },
+    );
     return this.loadPromise;
   }
 

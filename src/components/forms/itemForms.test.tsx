@@ -1,5 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { getUploadQueue } from '@/queue';
 import { createTestEnvironment, type TestEnvironment } from '@test/createTestEnvironment';
@@ -50,6 +50,20 @@ describe('the Report form', () => {
 
     await waitFor(() => expect(server.database.reports.size).toBe(1));
     expect([...server.database.media.values()]).toEqual([expect.stringMatching(/at 1600 px$/)]);
+  });
+
+  it('queues one report after a double tap', async () => {
+    const environment = await openForm('/report', { connectionType: 'offline' });
+    await fillReport();
+    const sendButton = screen.getByRole('button', { name: 'Send report' });
+
+    await act(async () => {
+      fireEvent.press(sendButton);
+      fireEvent.press(sendButton);
+    });
+
+    await screen.findByText('Not sent yet');
+    expect(getQueueItems(environment)).toHaveLength(1);
   });
 
   it('names each missing part and queues nothing', async () => {
@@ -160,6 +174,20 @@ describe('the Report form', () => {
     expect([...server.database.reports.values()]).toMatchObject([{ note: 'Two bags' }]);
     expect([...fileSystem.files.keys()].filter((uri) => uri.includes('documents'))).toEqual([]);
   });
+});
+
+it('keeps the background task registered across a launch with an unsent item', async () => {
+  const environment = await openForm('/report', { connectionType: 'offline' });
+  await fillReport();
+  await pressButton('Send report');
+  await screen.findByText('Not sent yet');
+  const setEnabled = jest.fn(async () => {});
+  // A new services object has a new queue, as a new process does.
+  const services = { ...environment.services, backgroundSending: { setEnabled } };
+
+  await relaunchApp({ ...environment, services }, '/waiting-to-send');
+
+  await waitFor(() => expect(setEnabled.mock.calls).toEqual([[true]]));
 });
 
 describe('a draft', () => {

@@ -4,7 +4,7 @@ import { useSession, useSettings } from '@/hooks';
 import { useServices } from '@/services';
 
 import { useSendResultEffects } from './useSendResultEffects';
-import { usePendingCount, useUploadQueue } from './useUploadQueue';
+import { useIsQueueLoaded, usePendingCount, useUploadQueue } from './useUploadQueue';
 
 /** Runs the upload queue for the signed-in account. */
 export function UploadQueueProvider({ children }: { children: ReactNode }) {
@@ -12,6 +12,7 @@ export function UploadQueueProvider({ children }: { children: ReactNode }) {
   const queue = useUploadQueue();
   const { token, user } = useSession();
   const { photosOnMobileData } = useSettings().settings;
+  const isLoaded = useIsQueueLoaded();
   const hasUnsentItems = usePendingCount() > 0;
 
   useEffect(() => queue.setPhotosOnMobileData(photosOnMobileData), [queue, photosOnMobileData]);
@@ -26,8 +27,9 @@ export function UploadQueueProvider({ children }: { children: ReactNode }) {
   }, [queue, token, user.id]);
 
   useEffect(() => {
-    backgroundSending.setEnabled(hasUnsentItems).catch(crashReporter.reportError);
-  }, [backgroundSending, crashReporter, hasUnsentItems]);
+    // iOS also mounts the app to run the task, which an unread queue must not unregister.
+    if (isLoaded) backgroundSending.setEnabled(hasUnsentItems).catch(crashReporter.reportError);
+  }, [backgroundSending, crashReporter, hasUnsentItems, isLoaded]);
 
   useSendResultEffects();
 

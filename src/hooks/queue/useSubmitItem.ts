@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '@/hooks';
@@ -7,7 +8,10 @@ import { useServices } from '@/services';
 
 import { useUploadQueue } from './useUploadQueue';
 
-/** Queues a new item, or replaces the content of the failed item `queueItemId`. */
+/**
+ * Queues a new item, or replaces the content of the failed item `queueItemId`. It stores one item
+ * per mount: a second tap can arrive before the render that disables the button.
+ */
 export function useSubmitItem(
   queueItemId: string | undefined,
 ): UseMutationResult<QueueItem, Error, QueueItemEdit> {
@@ -15,13 +19,18 @@ export function useSubmitItem(
   const { crashReporter } = useServices();
   const queue = useUploadQueue();
   const { showError } = useFeedback();
+  const storedItemRef = useRef<Promise<QueueItem>>(undefined);
+
+  async function storeItem({ mediaUri, ...content }: QueueItemEdit): Promise<QueueItem> {
+    if (queueItemId) return queue.editItem(queueItemId, { ...content, mediaUri });
+    if (!mediaUri) throw new Error('A new queue item requires mediaUri');
+    return queue.enqueue({ ...content, mediaUri });
+  }
+
   return useMutation({
-    mutationFn: async ({ mediaUri, ...content }: QueueItemEdit) => {
-      if (queueItemId) return queue.editItem(queueItemId, { ...content, mediaUri });
-      if (!mediaUri) throw new Error('A new queue item requires mediaUri');
-      return queue.enqueue({ ...content, mediaUri });
-    },
+    mutationFn: (edit: QueueItemEdit) => (storedItemRef.current ??= storeItem(edit)),
     onError: (error) => {
+      storedItemRef.current = undefined;
       crashReporter.reportError(error);
       showError(t('saveFailed'));
     },

@@ -19,6 +19,10 @@ function useQueueValue<Value>(selectValue: (snapshot: QueueSnapshot) => Value): 
   return useSyncExternalStore(queue.subscribe, () => selectValue(queue.getSnapshot()));
 }
 
+export function useIsQueueLoaded(): boolean {
+  return useQueueValue(({ isLoaded }) => isLoaded);
+}
+
 export function useQueueSnapshot(): QueueSnapshot {
   return useQueueValue((snapshot) => snapshot);
 }

@@ -27,6 +27,7 @@ export function useStoryRecorder(): StoryRecorder {
   const { appState, audioRecorder, crashReporter, mediaFiles } = useServices();
   const [state, setState] = useState<RecorderState>({ phase: 'idle' });
   const recordingRef = useRef<Recording | null>(null);
+  const isBusyRef = useRef(false);
   const isMountedRef = useRef(false);
   const recordedUri = state.phase === 'recorded' ? state.audio.uri : null;
 
@@ -55,6 +56,9 @@ export function useStoryRecorder(): StoryRecorder {
   }
 
   async function startRecording() {
+    // Two taps can both wait for the permission, and a second recorder could not be stopped.
+    if (isBusyRef.current) return;
+    isBusyRef.current = true;
     pauseActivePlayback();
     setState({ phase: 'starting' });
     try {
@@ -75,6 +79,8 @@ export function useStoryRecorder(): StoryRecorder {
     } catch (error) {
       crashReporter.reportError(error);
       setState({ phase: 'idle', problem: 'failed' });
+    } finally {
+      isBusyRef.current = false;
     }
   }
 
