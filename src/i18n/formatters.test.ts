@@ -25,6 +25,10 @@ it('includes any other year in a date', () => {
   expect(english.formatCalendarDate('2026-12-31')).toBe('31 December 2026');
 });
 
+it.each(['2027-03', '2027-03-01'])('names the month of %s', (date) => {
+  expect(german.formatMonth(date)).toBe('März');
+});
+
 it('formats ordinals', () => {
   expect([1, 11, 22].map(english.formatOrdinal)).toEqual(['1st', '11th', '22nd']);
 });

@@ -1,11 +1,15 @@
+import { utc } from '@date-fns/utc';
+import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { de } from 'date-fns/locale/de';
 import { enGB } from 'date-fns/locale/en-GB';
+import { parseISO } from 'date-fns/parseISO';
 
 import { formatDuration } from './formatDuration';
 import type { Language } from './languages';
 
 const LOCALES = { en: enGB, de };
+const DAY_PATTERNS = { en: 'd MMMM', de: 'd. MMMM' };
 const ONE_MINUTE_MS = 60_000;
 
 /** An ISO 8601 string with an offset, milliseconds since the epoch, or a `Date`. */
@@ -20,10 +24,9 @@ export function createFormatters(language: Language, getNow: () => number) {
     return value.toLocaleString(locale.code, { maximumFractionDigits });
   }
 
-  function formatDay(date: Date, timeZone?: string): string {
-    const isOtherYear = date.getUTCFullYear() !== new Date(getNow()).getUTCFullYear();
-    const year = isOtherYear ? 'numeric' : undefined;
-    return date.toLocaleDateString(locale.code, { day: 'numeric', month: 'long', year, timeZone });
+  function formatDay(date: Date): string {
+    const isOtherYear = date.getFullYear() !== new Date(getNow()).getFullYear();
+    return format(date, DAY_PATTERNS[language] + (isOtherYear ? ' y' : ''), { locale });
   }
 
   return {
@@ -39,10 +42,9 @@ export function createFormatters(language: Language, getNow: () => number) {
     /** The day of `instant` in the device's time zone. The current year is omitted. */
     formatDate: (instant: Instant) => formatDay(new Date(instant)),
     /** Formats a `yyyy-MM-dd` date, which no time zone shifts. */
-    formatCalendarDate: (date: string) => formatDay(new Date(`${date}T00:00:00Z`), 'UTC'),
+    formatCalendarDate: (date: string) => formatDay(parseISO(date, { in: utc })),
     /** The name of the month of a `yyyy-MM` or `yyyy-MM-dd` date. */
-    formatMonth: (date: string) =>
-      new Date(date).toLocaleDateString(locale.code, { month: 'long', timeZone: 'UTC' }),
+    formatMonth: (date: string) => format(parseISO(date, { in: utc }), 'LLLL', { locale }),
     formatTime: (instant: Instant) =>
       new Date(instant).toLocaleTimeString(locale.code, { hour: '2-digit', minute: '2-digit' }),
     /** Formats a past instant as `5 minutes ago`. A clock that is behind never gives a future. */
