@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createAccount, createTree, expect, RANGER_EMAIL, signInAccount } from '../support';
 import { defineQueryStateScenes, defineScene } from '../support/scenes';
 
@@ -22,6 +24,8 @@ defineScene('cards/detail', async ({ openPhone, t }) => {
   await expect(page.getByText(t('cards:rarityMeaning.rare'))).toBeVisible();
   return { page };
 });
+
+defineQueryStateScenes('cards/detail', '^/cards', () => ({ path: `/cards/${randomUUID()}` }));
 
 defineScene('cards/reveal', async ({ openPhone, t }) => {
   const account = await createAccount();

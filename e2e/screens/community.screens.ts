@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   createAccount,
   expect,
@@ -84,6 +86,8 @@ defineScene('posts/detail-deleted', async ({ openPhone, t }) => {
   return { page };
 });
 
+defineQueryStateScenes('posts/detail', '^/posts', () => ({ path: `/n/${randomUUID()}` }));
+
 defineScene('sharing/sheet', async ({ openPhone, t }) => {
   const { page } = await openPhone({ path: `/n/${(await createPhotoPost()).post.id}` });
   await page.getByRole('button', { name: t('share'), exact: true }).click();
@@ -126,6 +130,11 @@ defineScene('moderation/decisions', async ({ openPhone }) => {
   await expect(page.getByText(/^Lena · /).first()).toBeVisible();
   return { page };
 });
+
+defineQueryStateScenes('moderation/decisions', '^/moderation', async () => ({
+  account: await signInAccount(MODERATOR_EMAIL),
+  path: '/moderation/decisions',
+}));
 
 defineQueryStateScenes('moderation/queue', '^/moderation', async () => ({
   account: await signInAccount(MODERATOR_EMAIL),

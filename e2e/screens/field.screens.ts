@@ -104,6 +104,8 @@ defineScene('plantings/detail', async ({ openPhone, t }) => {
   return { page };
 });
 
+defineQueryStateScenes('plantings/detail', '^/plantings', () => ({ path: `/p/${randomUUID()}` }));
+
 defineScene('stories/list', async ({ openPhone, t }) => {
   const account = await createAccount();
   const tree = await createTree(account);

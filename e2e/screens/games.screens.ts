@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { createAccount, expect, RANGER_EMAIL, runScenario, signInAccount, stack } from '../support';
 import { createChallenge, endGame, flyRoute, startGame } from '../support/games';
 import { sortWaste, startQuiz } from '../support/quiz';
-import { defineScene } from '../support/scenes';
+import { defineQueryStateScenes, defineScene } from '../support/scenes';
 
 const SUMMARY_PATTERN = '^/games/summary';
 
@@ -108,6 +110,8 @@ defineScene('games/challenge-expired', async ({ openPhone, t }) => {
   await expect(page.getByText(t('games:challenge.overTitle'))).toBeVisible();
   return { page };
 });
+
+defineQueryStateScenes('games/challenge', '^/challenges', () => ({ path: `/c/${randomUUID()}` }));
 
 defineScene('games/guest', async ({ openPhone, t }) => {
   const { id } = await createChallenge(await createAccount({ displayName: 'Amira' }), 'leaf');

@@ -82,3 +82,11 @@ defineScene('map/world', async ({ openPhone }) => {
   await expect(page.getByTestId('map').getByRole('button').first()).toBeAttached();
   return { page };
 });
+
+defineScene('map/loading', async ({ openPhone, t }) => {
+  const { page } = await openPhone({
+    device: { faults: [{ type: 'delay', delayMs: 600_000, pathPattern: '^/map' }] },
+  });
+  await expect(page.getByText(t('map:status.loading'))).toBeVisible();
+  return { page };
+});

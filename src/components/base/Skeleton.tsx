@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useTheme } from '@/styles';
+import { createStyles, useTheme } from '@/styles';
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -35,6 +35,30 @@ export function Skeleton({ width = '100%', height = 16, radius, style }: Skeleto
   );
 }
 
+/** A row of at least this height is a card with a large picture above its text. */
+const MIN_PICTURE_CARD_HEIGHT = 140;
+const MAX_THUMBNAIL_SIZE = 64;
+
+function SkeletonRow({ height }: { height: number }) {
+  const { radii, spacing } = useTheme();
+  const styles = useStyles();
+  const hasLargePicture = height >= MIN_PICTURE_CARD_HEIGHT;
+  const thumbnailSize = Math.min(height - 2 * spacing.ms, MAX_THUMBNAIL_SIZE);
+  return (
+    <View style={[styles.card, !hasLargePicture && styles.row, { height }]}>
+      {hasLargePicture ? (
+        <Skeleton radius={radii.control} style={styles.fill} />
+      ) : (
+        <Skeleton width={thumbnailSize} height={thumbnailSize} radius={radii.control} />
+      )}
+      <View style={[styles.lines, !hasLargePicture && styles.fill]}>
+        <Skeleton width="60%" height={12} />
+        <Skeleton width="35%" height={8} />
+      </View>
+    </View>
+  );
+}
+
 interface SkeletonListProps {
   rowCount?: number;
   rowHeight?: number;
@@ -42,17 +66,26 @@ interface SkeletonListProps {
 
 export function SkeletonList({ rowCount = 5, rowHeight = 68 }: SkeletonListProps) {
   const { t } = useTranslation();
-  const { radii, spacing } = useTheme();
+  const styles = useStyles();
   return (
-    <View
-      accessible
-      role="progressbar"
-      accessibilityLabel={t('loading')}
-      style={{ gap: spacing.sm }}
-    >
+    <View accessible role="progressbar" accessibilityLabel={t('loading')} style={styles.lines}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <Skeleton key={index} height={rowHeight} radius={radii.card} />
+        <SkeletonRow key={index} height={rowHeight} />
       ))}
     </View>
   );
 }
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  card: {
+    gap: spacing.ms,
+    padding: spacing.ms,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0 },
+  fill: { flex: 1 },
+  lines: { gap: spacing.sm },
+}));

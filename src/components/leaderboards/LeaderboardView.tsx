@@ -49,8 +49,9 @@ export function LeaderboardView({
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
+        ListHeaderComponentStyle={!leaderboard && styles.fill}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <View style={[styles.header, !leaderboard && styles.fill]}>
             {notice}
             <QueryState
               query={query}
@@ -101,7 +102,8 @@ function LeaderboardSkeleton() {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   header: { gap: spacing.ms, paddingBottom: spacing.ms },
+  fill: { flexGrow: 1 },
   gap: { alignItems: 'center', paddingVertical: spacing.xs },
 }));
