@@ -3,12 +3,12 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 from fastapi.responses import HTMLResponse
 
 from treeward.config import get_settings
 from treeward.dependencies import DatabaseSession
-from treeward.errors import GoneError
+from treeward.errors import GoneError, NotFoundError
 from treeward.games.challenges import get_open_challenge_or_raise
 from treeward.games.models import Challenge
 from treeward.languages import Language, RequestLanguage
@@ -20,10 +20,21 @@ from treeward.sharing.texts import translate_text
 # Must equal `baseUrl` in guest/app.json.
 GUEST_GAME_PATH = "/play"
 
-router = APIRouter(include_in_schema=False, route_class=SharePageRoute)
-router.frontend(
+
+def require_guest_game_directory() -> None:
+    if not get_settings().guest_game_directory.is_dir():
+        raise NotFoundError(
+            "NOT_CONFIGURED", "GUEST_GAME_DIRECTORY does not exist. Run `npm run build:guest`."
+        )
+
+
+static_router = APIRouter(dependencies=[Depends(require_guest_game_directory)])
+static_router.frontend(
     GUEST_GAME_PATH, directory=get_settings().guest_game_directory, fallback=None, check_dir=False
 )
+
+router = APIRouter(include_in_schema=False, route_class=SharePageRoute)
+router.include_router(static_router)
 
 
 def build_challenge_page(language: Language, challenge: Challenge) -> SharePage:
