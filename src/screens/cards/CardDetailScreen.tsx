@@ -3,19 +3,26 @@ import { View } from 'react-native';
 
 import { deleteCard } from '@/api/cards';
 import { isRefusal } from '@/api/errors';
-import { Button, IconButton, Notice, QueryState, Screen, Skeleton, Text } from '@/components/base';
+import {
+  Button,
+  IconButton,
+  Notice,
+  QueryState,
+  Screen,
+  SkeletonList,
+  Text,
+} from '@/components/base';
 import { CardFace } from '@/components/cards/CardFace';
 import { CardReveal } from '@/components/cards/CardReveal';
 import { useApiClient, useFormat } from '@/hooks';
 import { useCardQuery } from '@/hooks/cards/useCards';
 import { useConfirmedDeletion } from '@/hooks/useConfirmedDeletion';
 import type { RootScreenProps } from '@/navigation/types';
-import { createStyles, useTheme } from '@/styles';
+import { createStyles } from '@/styles';
 
 export function CardDetailScreen({ navigation, route }: RootScreenProps<'CardDetail'>) {
   const { cardId, isNew = false } = route.params;
   const { t } = useTranslation('cards');
-  const { radii } = useTheme();
   const styles = useStyles();
   const client = useApiClient();
   const { formatDate } = useFormat();
@@ -59,10 +66,7 @@ export function CardDetailScreen({ navigation, route }: RootScreenProps<'CardDet
       }
       footer={renderFooter()}
     >
-      <QueryState
-        query={cardQuery}
-        skeleton={<Skeleton height={400} radius={radii.card} style={styles.card} />}
-      >
+      <QueryState query={cardQuery} skeleton={<SkeletonList rowCount={1} rowHeight={400} />}>
         {(card) => (
           <View style={styles.content}>
             <View style={styles.card}>
