@@ -1,5 +1,4 @@
 export { Avatar } from './Avatar';
-export { CROWN_IMAGES } from './crownImages';
 export { EitCoin } from './EitCoin';
 export { FluentEmoji, type FluentEmojiIcon } from './FluentEmoji';
 export { Illustration, type IllustrationName } from './Illustration';
@@ -8,7 +7,6 @@ export { Logo } from './Logo';
 export { MissionBadge } from './MissionBadge';
 export {
   getTreePinImageName,
-  GUARDIAN_BADGE_IMAGE,
   PIN_IMAGE_ANCHOR,
   PIN_IMAGE_SIZE,
   PIN_IMAGES,

@@ -9,7 +9,6 @@ import cypressGuardedImage from '@assets/art/pins/cypress-guarded.png';
 import dumpingImage from '@assets/art/pins/dumping.png';
 import ginkgoImage from '@assets/art/pins/ginkgo.png';
 import ginkgoGuardedImage from '@assets/art/pins/ginkgo-guarded.png';
-import guardianBadgeImage from '@assets/art/pins/guardian-badge.png';
 import hazardImage from '@assets/art/pins/hazard.png';
 import lindenImage from '@assets/art/pins/linden.png';
 import lindenGuardedImage from '@assets/art/pins/linden-guarded.png';
@@ -82,9 +81,6 @@ export const PIN_IMAGES = {
 };
 
 export type PinImageName = keyof typeof PIN_IMAGES;
-
-/** The 20 dp shield of a guarded pin, on its own. */
-export const GUARDIAN_BADGE_IMAGE = guardianBadgeImage;
 
 export function getTreePinImageName(crownForm: CrownForm | null, isGuarded: boolean): PinImageName {
   const baseName = crownForm ?? 'unknown';
