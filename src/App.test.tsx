@@ -1,5 +1,6 @@
 import * as NavigationTheme from '@/navigation/useNavigationTheme';
 import { createTestEnvironment } from '@test/createTestEnvironment';
+import { pressButton } from '@test/interactions';
 import { renderApp, renderWithProviders } from '@test/render';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -11,11 +12,6 @@ import { buildProfile } from '../dev/server/factories';
 type Environment = ReturnType<typeof createTestEnvironment>;
 
 const RETURNING_USER = buildProfile();
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
 
 function renderSignedOut(path?: string) {
   const environment = createTestEnvironment();

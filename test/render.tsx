@@ -1,4 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
@@ -12,6 +13,8 @@ import { createTestEnvironment, type TestEnvironment } from './createTestEnviron
 
 // The default of one second is too short for a whole screen on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
+// The default scheduler is a timer, which would update components after `act` has returned.
+notifyManager.setScheduler(queueMicrotask);
 
 interface RenderOptions {
   /** Pass one to prepare the server or the device first, or to relaunch on the same storage. */

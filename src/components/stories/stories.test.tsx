@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Story } from '@/api/stories';
 import { createTestEnvironment } from '@test/createTestEnvironment';
-import { chooseMenuAction, mockActionSheet, pressButton } from '@test/fieldSupport';
+import { chooseMenuAction, mockActionSheet, pressButton } from '@test/interactions';
 import { renderApp } from '@test/render';
 
 import type { DeviceState } from '../../../dev/device/deviceState';

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { CollectibleCard } from '@/api/cards';
 import type { Candidate, TreeOfTheDay } from '@/api/votes';
 import { createTestEnvironment } from '@test/createTestEnvironment';
-import { pressButton } from '@test/fieldSupport';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render';
 
 import { getItemOrRefuse } from '../../../dev/server/database';

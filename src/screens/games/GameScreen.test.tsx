@@ -1,5 +1,6 @@
 import vectors from '@test/flight-vectors.json';
 import { createTestEnvironment, type TestEnvironment } from '@test/createTestEnvironment';
+import { pressButton } from '@test/interactions';
 import { renderApp, renderWithProviders, signIn } from '@test/render';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
@@ -43,10 +44,6 @@ function createGameEnvironment(submitResult: () => RunResult = () => RESULT): Te
   environment.server.on('post', '/games/runs', () => RUN);
   environment.server.on('put', RESULT_PATH, submitResult);
   return environment;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function startFlight(environment: TestEnvironment) {

@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import type { Pin } from '@/api/map';
 import type { Tree } from '@/api/trees';
 import { createTestEnvironment, type TestEnvironment } from '@test/createTestEnvironment';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render';
 
 import { buildProfile, buildTree } from '../../../dev/server/factories';
@@ -30,11 +31,6 @@ async function renderMap(environment = createTestEnvironment(), treeFields: Part
   });
   await screen.findByRole('button', { name: /^(English oak|Tree),/ }, REFETCH_WAIT);
   return environment;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 function getLastBoundingBox({ server }: TestEnvironment) {

@@ -5,6 +5,7 @@ import type { Post } from '@/api/posts';
 import { FlagSheet } from '@/components/moderation/FlagSheet';
 import { ShareSheet } from '@/components/sharing/ShareSheet';
 import { createTestEnvironment } from '@test/createTestEnvironment';
+import { pressButton } from '@test/interactions';
 import { renderApp, renderWithProviders } from '@test/render';
 
 import { Refusal } from '../../../dev/server/replies';
@@ -19,10 +20,6 @@ const POST: Post = {
   isOwn: false,
   createdAt: '2027-01-11T10:00:00Z',
 };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('the composer', () => {
   async function renderComposer(environment = createTestEnvironment()) {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getUploadQueue, type QueueItemKind } from '@/queue';
 import { MAX_ATTEMPTS } from '@/queue/transitions';
 import { createTestEnvironment } from '@test/createTestEnvironment';
-import { pressButton, pressDialogButton } from '@test/fieldSupport';
+import { pressButton, pressDialogButton } from '@test/interactions';
 import { buildItemContent } from '@test/queueEnvironment';
 import { renderApp } from '@test/render';
 

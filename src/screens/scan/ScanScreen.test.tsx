@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Recognition } from '@/api/scans';
 import { createTestEnvironment, type TestEnvironment } from '@test/createTestEnvironment';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/render';
 
 import { buildTree } from '../../../dev/server/factories';
@@ -13,11 +14,6 @@ const OAK_SUGGESTION = {
   scientificName: 'Quercus robur',
   confidence: 0.4,
 };
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
 
 async function takePhoto(environment = createTestEnvironment(), path = '/scan') {
   await renderApp({ environment, path });

@@ -1,12 +1,9 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ActionSheetIOS, Platform } from 'react-native';
 
-import type { Schemas } from '@/api/types';
-
-import town from '../dev/map/town.json';
-
+/** Waits until the button is enabled, and presses it. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
+  const button = await screen.findByRole('button', { name, disabled: false });
   // The handler's promise is not awaited: it can depend on a dialog that the test answers next.
   await act(async () => void fireEvent.press(button));
 }
@@ -37,27 +34,4 @@ export async function chooseMenuAction(label: string): Promise<void> {
   const [menu, selectIndex] = jest.mocked(ActionSheetIOS.showActionSheetWithOptions).mock.lastCall!;
   expect(menu.options).toContain(label);
   await act(async () => selectIndex(menu.options.indexOf(label)));
-}
-
-export function buildReport(
-  fields: Partial<Schemas['ReportDetail']> = {},
-): Schemas['ReportDetail'] {
-  return {
-    id: 'report-1',
-    ...town.centre,
-    type: 'dumping',
-    note: 'Two bags',
-    photoKey: 'media-1',
-    status: 'open',
-    mission: 'awaitingCheck',
-    capturedAt: '2027-01-04T09:30:00Z',
-    createdAt: '2027-01-04T09:30:00Z',
-    resolvedAt: null,
-    isOwn: false,
-    isHidden: false,
-    createdBy: null,
-    author: null,
-    award: null,
-    ...fields,
-  };
 }
