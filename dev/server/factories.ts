@@ -90,3 +90,26 @@ export const SAMPLE_SPECIES: Schemas['CatalogueSpecies'][] = [
     leafType: 'linden',
   },
 ];
+
+export function buildReport(
+  fields: Partial<Schemas['ReportDetail']> = {},
+): Schemas['ReportDetail'] {
+  return {
+    id: 'report-1',
+    ...town.centre,
+    type: 'dumping',
+    note: 'Two bags',
+    photoKey: 'media-1',
+    status: 'open',
+    mission: 'awaitingCheck',
+    capturedAt: '2027-01-04T09:30:00Z',
+    createdAt: '2027-01-04T09:30:00Z',
+    resolvedAt: null,
+    isOwn: false,
+    isHidden: false,
+    createdBy: null,
+    author: null,
+    award: null,
+    ...fields,
+  };
+}

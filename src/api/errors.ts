@@ -39,6 +39,7 @@ const errorBodySchema = z.object({
   requestId: z.string().optional(),
 });
 
+const TRANSIENT_CLIENT_STATUSES = [408, 429];
 const TIMEOUT_CODES: (string | undefined)[] = [AxiosError.ECONNABORTED, AxiosError.ETIMEDOUT];
 
 export function createForeignResponseError({ status }: AxiosResponse): ApiError {
@@ -63,7 +64,8 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
-/** True when the API answered with a 4xx status. */
+/** True when the API answered with a 4xx status that a repeat of the request would not change. */
 export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.kind === 'api' && (error.status ?? 0) < 500;
+  if (!(error instanceof ApiError) || error.kind !== 'api' || error.status === null) return false;
+  return error.status < 500 && !TRANSIENT_CLIENT_STATUSES.includes(error.status);
 }

@@ -23,8 +23,6 @@ export async function fetchMapContents(
 ): Promise<MapContents> {
   const response = await client.get<MapContents>('/map', {
     params: { bbox: boundingBox.join(','), type: types, species: speciesTaxonId },
-    // Repeats `type` without brackets.
-    paramsSerializer: { indexes: null },
   });
   return response.data;
 }

@@ -13,6 +13,10 @@ const mediaKeySchema = z.union([
   z.object({ audioKey: z.string() }).transform(({ audioKey }) => audioKey),
 ]);
 
+export function getMediaUrl(apiUrl: string, mediaKey: string): string {
+  return `${apiUrl}/media/${mediaKey}`;
+}
+
 /** Sends a local file and resolves with its media key. */
 export async function uploadMediaFile(
   client: ApiClient,

@@ -6,7 +6,7 @@ export interface WorldPoint {
   y: number;
 }
 
-export const MAX_LATITUDE = 85.0511287798;
+const MAX_LATITUDE = 85.0511287798;
 
 /** Mapbox's tile size, so that a zoom level means the same in every renderer. */
 const TILE_SIZE_DP = 512;

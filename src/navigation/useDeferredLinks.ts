@@ -6,7 +6,7 @@ import type { LinkSource, Unsubscribe } from '@/services';
  * Wraps `source` so that a link that arrives while nothing subscribes, as during sign-in, becomes
  * the next initial URL. Each link is delivered once.
  */
-export function createDeferredLinks(source: LinkSource): LinkSource & { connect(): Unsubscribe } {
+function createDeferredLinks(source: LinkSource): LinkSource & { connect(): Unsubscribe } {
   let pendingUrl = source.getInitialURL();
   let activeListener: ((url: string) => void) | null = null;
 

@@ -1,12 +1,11 @@
 import { ZodError } from 'zod';
 
-import { ApiError } from '@/api/errors';
+import { ApiError, isRefusal } from '@/api/errors';
 import type { ConnectionType } from '@/services/network';
 
 import { MediaFileMissingError } from './itemRequests';
 import type { SendError } from './queueItem';
 
-const TRANSIENT_CLIENT_STATUSES = [408, 429];
 /** A reverse proxy sends these, with its own page, while the API is down. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
@@ -17,7 +16,7 @@ function getErrorType(error: ApiError, connectionType: ConnectionType): SendErro
   if (kind === 'foreignResponse') return 'offline';
   if (status === 401) return 'unauthorised';
   if (code === 'MEDIA_KEY_UNAVAILABLE') return 'mediaKeyUnavailable';
-  return status >= 500 || TRANSIENT_CLIENT_STATUSES.includes(status) ? 'transient' : 'refused';
+  return isRefusal(error) ? 'refused' : 'transient';
 }
 
 /**

@@ -1,7 +1,7 @@
 import type { QueueItem, SendError } from './queueItem';
 
 export const MAX_ATTEMPTS = 8;
-export const RETRY_BASE_DELAY_MS = 30_000;
+const RETRY_BASE_DELAY_MS = 30_000;
 export const SENT_ITEM_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the delay that follows failed attempt number `attemptCount`, counted from 1. */

@@ -1,4 +1,6 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
+
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 import type { Services } from './services';
 
@@ -14,7 +16,5 @@ export function ServicesProvider({ services, children }: ServicesProviderProps) 
 }
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices() was called outside <ServicesProvider>');
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
 }

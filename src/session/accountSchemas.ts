@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { countCodePoints } from '@/utils/countCodePoints';
 
 export const SIGN_IN_CODE_LENGTH = 6;
-export const INVITE_CODE_LENGTH = 8;
+const INVITE_CODE_LENGTH = 8;
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 };
 
 const INVITE_CODE_PATTERN = new RegExp(`^[2-9A-HJ-NP-Z]{${INVITE_CODE_LENGTH}}$`);
@@ -13,7 +13,7 @@ export function normaliseSignInCode(text: string): string {
   return text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }
 
-export function normaliseInviteCode(text: string): string {
+function normaliseInviteCode(text: string): string {
   return text.replace(/\s/g, '').toUpperCase();
 }
 

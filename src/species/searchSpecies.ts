@@ -6,7 +6,7 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const SEPARATORS = /[\s\-'’.×]+/g;
 const TYPED_HYBRID_SIGN = / x /g;
 
-export function normaliseSearchText(text: string): string {
+function normaliseSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')

@@ -22,7 +22,7 @@ function createTheme(colors: Colors, isDark: boolean): Theme {
 }
 
 export const lightTheme = createTheme(lightColors, false);
-export const darkTheme = createTheme(darkColors, true);
+const darkTheme = createTheme(darkColors, true);
 
 /** Fixes the theme of a subtree, such as controls over a daylight scene. */
 export const ThemeOverride = createContext<Theme | null>(null);

@@ -6,7 +6,7 @@ import type { Router } from '../router';
 const SEED: Schemas['RankLevel'] = { id: 'seed', number: 1, minPoints: 0 };
 const SPROUT: Schemas['RankLevel'] = { id: 'sprout', number: 2, minPoints: 50 };
 
-export function buildProgress(fields: Partial<Schemas['Progress']> = {}): Schemas['Progress'] {
+function buildProgress(fields: Partial<Schemas['Progress']> = {}): Schemas['Progress'] {
   return {
     rank: SEED,
     nextRank: SPROUT,

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { type ReactNode, use, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { getMediaUrl } from '@/api/media';
 import { useServices } from '@/services';
 import { SessionContext } from '@/session/contexts';
 import { createStyles } from '@/styles';
@@ -39,7 +40,7 @@ export function RemotePhoto({
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const variantPath = isThumbnail ? '/thumbnail' : '';
-  const sourceUri = uri ?? (photoKey && `${config.apiUrl}/media/${photoKey}${variantPath}`);
+  const sourceUri = uri ?? (photoKey && getMediaUrl(config.apiUrl, photoKey) + variantPath);
   // The photo of a hidden item is served only to its author and to moderators.
   const sessionToken = use(SessionContext)?.token;
   const token = uri ? undefined : sessionToken;

@@ -12,7 +12,7 @@ import { IconBadge } from './IconBadge';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export const STATUS_DURATIONS_MS = { success: 3500, award: 3500, info: 7000 };
+const STATUS_DURATIONS_MS = { success: 3500, award: 3500, info: 7000 };
 
 const BADGES = {
   success: { icon: 'check', tone: 'primary' },

@@ -1,6 +1,6 @@
 import type { Leaderboard, LeaderboardEntry } from '@/api/leaderboards';
 
-export const PODIUM_SIZE = 3;
+const PODIUM_SIZE = 3;
 
 export interface LeaderboardListRow {
   entry: LeaderboardEntry;

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getMediaUrl } from '@/api/media';
 import type { ModeratedItem } from '@/api/moderation';
 import { Icon, PressableScale, RemotePhoto, Text } from '@/components/base';
 import { AudioPlayerBar } from '@/components/stories/AudioPlayerBar';
@@ -36,7 +37,7 @@ export function ItemPreview({ item }: { item: ModeratedItem }) {
       </PressableScale>
       {audioKey && (
         <AudioPlayerBar
-          uri={`${config.apiUrl}/media/${audioKey}`}
+          uri={getMediaUrl(config.apiUrl, audioKey)}
           durationSec={durationSec ?? 0}
           title={title}
         />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { Card, Icon, IconBadge, PressableScale, RemotePhoto, Text } from '@/comp
 import { useFormat } from '@/hooks';
 import { useQueueMediaUri } from '@/hooks/queue';
 import { useItemTitle } from '@/hooks/queue/useItemTitle';
+import { useOpenItem } from '@/hooks/useOpenItem';
 import { getParentTreeId, type QueueItem } from '@/queue';
 import { createStyles } from '@/styles';
 
@@ -35,7 +35,7 @@ function Thumbnail({ item }: { item: QueueItem }) {
 export function QueueItemCard({ item, now }: { item: QueueItem; now: number }) {
   const { t } = useTranslation('queue');
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openItem = useOpenItem();
   const { formatDate, formatTime } = useFormat();
   const title = useItemTitle(item);
   const statusText = useItemStatusText(item);
@@ -49,9 +49,9 @@ export function QueueItemCard({ item, now }: { item: QueueItem; now: number }) {
   }
 
   function openDetail() {
-    if (item.kind === 'report') navigation.navigate('ReportDetail', { reportId: item.id });
-    else if (item.kind === 'plant') navigation.navigate('PlantingDetail', { plantingId: item.id });
-    else navigation.navigate('TreeDetail', { treeId: getParentTreeId(item) ?? item.id });
+    if (item.kind === 'report') openItem('report', item.id);
+    else if (item.kind === 'plant') openItem('planting', item.id);
+    else openItem('tree', getParentTreeId(item) ?? item.id);
   }
 
   return (

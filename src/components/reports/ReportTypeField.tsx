@@ -6,7 +6,7 @@ import { FieldError, type IconName, OptionRow, Text } from '@/components/base';
 import { REPORT_TYPES } from '@/queue';
 import { createStyles } from '@/styles';
 
-export const REPORT_TYPE_ICONS: Record<ReportType, IconName> = {
+const REPORT_TYPE_ICONS: Record<ReportType, IconName> = {
   dumping: 'trash-can',
   hazard: 'tree',
   ragweed: 'flower-pollen',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getMediaUrl } from '@/api/media';
 import { deleteStory, type Story } from '@/api/stories';
 import { Avatar } from '@/components/art';
 import { Card, IconButton, Tag, Text } from '@/components/base';
@@ -57,7 +58,7 @@ export function StoryCard({ story }: { story: Story }) {
       </View>
       {story.isHidden && <Tag tone="report" icon="eye-off-outline" label={t('hidden')} />}
       <AudioPlayerBar
-        uri={`${config.apiUrl}/media/${story.audioKey}`}
+        uri={getMediaUrl(config.apiUrl, story.audioKey)}
         durationSec={story.durationSec}
         title={title}
       />

@@ -12,8 +12,8 @@ import Animated, {
 import { Text } from '@/components/base/Text';
 import { createStyles } from '@/styles';
 
-export const COUNTDOWN_STEP_COUNT = 3;
-export const COUNTDOWN_STEP_MS = 650;
+const COUNTDOWN_STEP_COUNT = 3;
+const COUNTDOWN_STEP_MS = 650;
 
 interface CountdownProps {
   onStep: () => void;

@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ItemFormContext } from '@/components/forms/ItemDraftLoader';
 import type { Coordinate } from '@/geo/coordinate';
 import { type ItemLocationState, useItemLocation } from '@/hooks/map/useItemLocation';
-import { useQueueMediaUri } from '@/hooks/queue';
+import { useEditedPhotoUri } from '@/hooks/queue';
 import { useSubmitItem } from '@/hooks/queue/useSubmitItem';
 import type { RootParamList } from '@/navigation/types';
 import { formatCapturedAt, type QueueItem, type QueueItemContent } from '@/queue';
@@ -40,8 +40,7 @@ export function useItemForm<Fields>(
   const [photoPath, setPhotoPath] = useState(draft?.photoPath ?? null);
   const { openPhotoMenu, isPreparing } = usePhotoChooser(photoPath, setPhotoPath);
   const newPhotoUri = photoPath ? mediaFiles.resolveUri(photoPath) : undefined;
-  const isItemPhotoMissing = editedItem?.lastError?.code === 'MEDIA_FILE_MISSING';
-  const itemPhotoUri = useQueueMediaUri(isItemPhotoMissing ? undefined : editedItem);
+  const itemPhotoUri = useEditedPhotoUri(editedItem);
   const photoUri = newPhotoUri ?? itemPhotoUri;
 
   const initialCoordinate = draft?.location ?? getItemCoordinate(editedItem);

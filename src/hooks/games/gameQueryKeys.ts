@@ -3,6 +3,7 @@ import type { GameId } from '@/games/frame/types';
 export const gameQueryKeys = {
   /** Everything that a finished run or lesson can change. */
   all: ['games'],
+  atlas: ['games', 'atlas'],
   summary: ['games', 'summary'],
   leaderboard: (game: GameId) => ['games', 'leaderboard', game],
   challenge: (challengeId: string) => ['challenges', challengeId],

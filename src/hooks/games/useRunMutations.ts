@@ -9,8 +9,6 @@ import { useServices } from '@/services';
 
 import { gameQueryKeys } from './gameQueryKeys';
 
-const TRANSIENT_STATUSES: (number | null)[] = [408, 429];
-
 export function useStartRunMutation(game: GameId, challengeId?: string) {
   const client = useApiClient();
   const { showError } = useFeedback();
@@ -33,7 +31,7 @@ export function useSubmitRunMutation() {
   return useMutation({
     mutationFn: ({ runId, play }: UnsentResult) => submitRun(client, runId, { play }),
     networkMode: 'online',
-    retry: (_, error) => !isRefusal(error) || TRANSIENT_STATUSES.includes(error.status),
+    retry: (_, error) => !isRefusal(error),
     onMutate: (result) =>
       saveUnsentResult(storage, userId, result).catch(crashReporter.reportError),
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: gameQueryKeys.all }),

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { type Coordinate, isZeroCoordinate } from '@/geo/coordinate';
 import { type LocationFix, useIsForeground, usePermission, useServices } from '@/services';
 
-export const MAX_ACCURACY_METRES = 25;
+const MAX_ACCURACY_METRES = 25;
 export const FIX_TIMEOUT_MS = 10_000;
 
 export interface ItemLocation extends Coordinate {

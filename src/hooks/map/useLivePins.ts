@@ -10,7 +10,7 @@ import { matchesFilter } from '@/map/mapFilter';
 import { mapKeys } from './mapQueries';
 
 /** A busy area sends many events; those within this time share one refetch. */
-export const LIVE_REFETCH_DELAY_MS = 1500;
+const LIVE_REFETCH_DELAY_MS = 1500;
 const MAX_NEW_PIN_COUNT = 5;
 
 /**

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ModeratedItem } from '@/api/moderation';
 import { useFormat, useUserName } from '@/hooks';
 import { useTreeName } from '@/hooks/trees/useTreeName';
-
-import { useOpenItem } from './useOpenItem';
+import { useOpenItem } from '@/hooks/useOpenItem';
 
 /** The title and byline of any item type, and a function that opens its screen. */
 export function useModeratedItem(item: ModeratedItem) {

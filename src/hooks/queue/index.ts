@@ -1,7 +1,7 @@
 export { UploadQueueProvider } from './UploadQueueProvider';
 export { useDeleteLocalAccountData } from './useDeleteLocalAccountData';
 export { useFormDraft } from './useFormDraft';
-export { useQueueMediaUri } from './useQueueMediaUri';
+export { useEditedPhotoUri, useQueueMediaUri } from './useQueueMediaUri';
 export {
   useCanSendScanPhoto,
   usePendingCount,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { TreeSummary } from '@/api/trees';
 import { getDistanceMetres } from '@/geo/coordinate';
 import { type ItemLocationState, useItemLocation } from '@/hooks/map/useItemLocation';
-import { useQueueMediaUri } from '@/hooks/queue';
+import { useEditedPhotoUri } from '@/hooks/queue';
 import { formatCapturedAt, type QueueItemEdit, type QueueItemOfKind } from '@/queue';
 import {
   getChoiceOfRefusedScan,
@@ -51,8 +51,7 @@ export function useScanDraft({
 }: ScanDraftOptions): ScanDraft {
   const { clock } = useServices();
   const editedPayload = editedItem?.payload;
-  const isItemPhotoMissing = editedItem?.lastError?.code === 'MEDIA_FILE_MISSING';
-  const itemPhotoUri = useQueueMediaUri(isItemPhotoMissing ? undefined : editedItem);
+  const itemPhotoUri = useEditedPhotoUri(editedItem);
   const [photoUris, setPhotoUris] = useState(itemPhotoUri ? [itemPhotoUri] : []);
   const [capturedAt, setCapturedAt] = useState(editedPayload?.capturedAt);
   const [userChoice, setChoice] = useState(

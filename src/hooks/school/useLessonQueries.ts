@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '@/api/errors';
 import { fetchDailyLesson, type LessonAttempt, submitLessonAttempt } from '@/api/school';
 import { useApiClient, useFeedback } from '@/hooks';
+import { gameQueryKeys } from '@/hooks/games/gameQueryKeys';
 import { useServices } from '@/services';
 
 const LESSON_QUERY_KEY = ['school', 'lesson'];
@@ -27,7 +28,7 @@ export function useSubmitLessonMutation() {
     mutationFn: (attempt: LessonAttempt) => submitLessonAttempt(client, attempt),
     onSuccess: ({ isPassed }) => {
       haptics.play(isPassed ? 'reward' : 'refusal');
-      void queryClient.invalidateQueries({ queryKey: ['games'] });
+      void queryClient.invalidateQueries({ queryKey: gameQueryKeys.all });
     },
     onError: (error) => {
       showError(error);

@@ -17,7 +17,7 @@ export function ChallengeScreen({ navigation, route }: RootScreenProps<'Challeng
   const isExpired = hasErrorCode(error, 'CHALLENGE_EXPIRED');
   return (
     <Screen title={t('challenge.screenTitle')}>
-      {isRefusal(error) && error.status !== 429 ? (
+      {isRefusal(error) ? (
         <EmptyState
           illustration="deleted"
           title={t(isExpired ? 'challenge.overTitle' : 'common:notFound')}

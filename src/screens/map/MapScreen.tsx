@@ -19,6 +19,7 @@ import { useMapContents } from '@/hooks/map/useMapContents';
 import { useMapMarkers } from '@/hooks/map/useMapMarkers';
 import { useUserLocation } from '@/hooks/map/useUserLocation';
 import { useRecognitionNotice } from '@/hooks/trees/useRecognitionNotice';
+import { useOpenItem } from '@/hooks/useOpenItem';
 import { EMPTY_MAP_FILTER, isFilterEmpty } from '@/map/mapFilter';
 import { isClusterInseparable, type MapPin } from '@/map/mapPins';
 import type { TabScreenProps } from '@/navigation/types';
@@ -49,13 +50,12 @@ function LiveMap({ navigation }: TabScreenProps<'Map'>) {
   const { markers, clusters } = useMapMarkers(layout);
   const [overlappingPins, setOverlappingPins] = useState<MapPin[]>([]);
   const [controlsHeight, setControlsHeight] = useState(0);
+  const openItem = useOpenItem();
   useRecognitionNotice();
 
   const openPin = ({ id, type }: MapPin) => {
     setOverlappingPins([]);
-    if (type === 'tree') navigation.navigate('TreeDetail', { treeId: id });
-    else if (type === 'report') navigation.navigate('ReportDetail', { reportId: id });
-    else navigation.navigate('PlantingDetail', { plantingId: id });
+    openItem(type, id);
   };
   const handleMarkerPress = (markerId: string) => {
     const pin = layout.pins.find(({ id }) => id === markerId);

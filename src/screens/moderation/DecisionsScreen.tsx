@@ -5,7 +5,7 @@ import { EmptyState, IconBadge, ListRow, PagedList, Screen } from '@/components/
 import { DECISION_ICONS, isDestructiveAction } from '@/components/moderation/decisionActions';
 import { useFormat } from '@/hooks';
 import { useDecisionsQuery } from '@/hooks/moderation/moderationQueries';
-import { useOpenItem } from '@/hooks/moderation/useOpenItem';
+import { useOpenItem } from '@/hooks/useOpenItem';
 
 function DecisionRow({ decision }: { decision: Decision }) {
   const { t } = useTranslation('moderation');

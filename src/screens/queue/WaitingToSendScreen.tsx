@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { EmptyState, Screen, Switch } from '@/components/base';
 import { QueueItemCard } from '@/components/queue/QueueItemCard';
 import { QueueSummary } from '@/components/queue/QueueSummary';
-import { useNow, useSettings } from '@/hooks';
+import { useFeedback, useNow, useSettings } from '@/hooks';
 import { useQueueItems, useUnsentItems } from '@/hooks/queue';
 import { createStyles } from '@/styles';
 
@@ -16,6 +16,7 @@ export function WaitingToSendScreen() {
   const styles = useStyles();
   const now = useNow(TIME_REFRESH_INTERVAL_MS);
   const { settings, updateSettings } = useSettings();
+  const { showError } = useFeedback();
   const sentItems = useQueueItems().filter(({ state }) => state === 'sent');
   const items = [...useUnsentItems(), ...sentItems];
 
@@ -23,7 +24,9 @@ export function WaitingToSendScreen() {
     <Switch
       label={t('photosOnMobileData')}
       value={settings.photosOnMobileData}
-      onValueChange={(photosOnMobileData) => updateSettings({ photosOnMobileData })}
+      onValueChange={(photosOnMobileData) =>
+        void updateSettings({ photosOnMobileData }).catch(showError)
+      }
       style={styles.row}
     />
   );

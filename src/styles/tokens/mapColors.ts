@@ -1,4 +1,4 @@
-export const lightMapColors = {
+const lightMapColors = {
   ground: '#E8F0E2',
   land: '#E8F0E2',
   sea: '#BFDFEC',

@@ -57,7 +57,7 @@ export interface AnimatedCamera {
   restartIdleTimer: () => void;
 }
 
-export function setCameraValues(
+function setCameraValues(
   { x, y, zoom }: CameraValues,
   target: WorldPoint & { zoom: number },
   isAnimated = false,
