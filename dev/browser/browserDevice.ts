@@ -28,9 +28,9 @@ export function postDeviceMessage(message: DeviceMessage): void {
 }
 
 export function subscribeToDeviceMessages(listener: (message: DeviceMessage) => void): () => void {
-  const handleMessage = (event: MessageEvent<DeviceMessage>) => listener(event.data);
-  channel.addEventListener('message', handleMessage);
-  return () => channel.removeEventListener('message', handleMessage);
+  const forwardMessage = (event: MessageEvent<DeviceMessage>) => listener(event.data);
+  channel.addEventListener('message', forwardMessage);
+  return () => channel.removeEventListener('message', forwardMessage);
 }
 
 function readStoredState(): Partial<DeviceState> {

@@ -1,6 +1,6 @@
 import { postDeviceMessage } from '../browser/browserDevice';
 import type { Fault } from '../server/faults';
-import { Choice, Section, type SectionProps } from './controls';
+import { Choice, Section, type PanelSectionProps } from './controls';
 
 const FAULT_OPTIONS: [Fault[], string][] = [
   [[], 'None'],
@@ -14,7 +14,7 @@ const FAULT_OPTIONS: [Fault[], string][] = [
   [[{ type: 'captivePortal' }], 'Captive portal'],
 ];
 
-export function NetworkSection({ state, setState }: SectionProps) {
+export function NetworkSection({ state, setState }: PanelSectionProps) {
   return (
     <Section title="Network">
       <Choice

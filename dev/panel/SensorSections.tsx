@@ -3,7 +3,7 @@ import { UPLOAD_PHOTO_SIZE_PX } from '@/services';
 import { encodePhoto } from '../browser/canvasPhotos';
 import type { PermissionKey } from '../device/deviceState';
 import town from '../map/town.json';
-import { Choice, Section, TextAction, type SectionProps } from './controls';
+import { Choice, Section, TextAction, type PanelSectionProps } from './controls';
 
 const PERMISSION_LABELS: [PermissionKey, string][] = [
   ['cameraPermission', 'Camera'],
@@ -11,9 +11,9 @@ const PERMISSION_LABELS: [PermissionKey, string][] = [
   ['microphonePermission', 'Microphone'],
 ];
 
-export function PermissionsSection({ state, setState }: SectionProps) {
+export function PermissionsSection({ state, setState }: PanelSectionProps) {
   /** A phone's permissions change only while the user is in the system settings. */
-  function setPermission(changes: Partial<SectionProps['state']>) {
+  function setPermission(changes: Partial<PanelSectionProps['state']>) {
     setState({ ...changes, isForeground: false });
     setTimeout(() => setState({ isForeground: true }), 200);
   }
@@ -46,7 +46,7 @@ export function PermissionsSection({ state, setState }: SectionProps) {
   );
 }
 
-export function CameraSection({ state, setState }: SectionProps) {
+export function CameraSection({ state, setState }: PanelSectionProps) {
   async function setPhoto(file: File) {
     const reader = new FileReader();
     reader.onload = () => setState({ cameraPhotoUri: String(reader.result) });
@@ -78,7 +78,7 @@ export function CameraSection({ state, setState }: SectionProps) {
   );
 }
 
-export function LocationSection({ state, setState }: SectionProps) {
+export function LocationSection({ state, setState }: PanelSectionProps) {
   function setPosition(text: string) {
     const [lat = 0, lng = 0] = text.split(',').map(Number);
     setState({ position: { lat, lng } });

@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 
 import { postDeviceMessage, subscribeToDeviceMessages } from '../browser/browserDevice';
 import type { DeviceOutput } from '../device/simulatedDevice';
-import { Choice, Section, TextAction, type SectionProps } from './controls';
+import { Choice, Section, TextAction, type PanelSectionProps } from './controls';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const VISIBLE_OUTPUT_COUNT = 6;
 
-export function SystemSection({ state, setState }: SectionProps) {
-  const setStateAndRestart: SectionProps['setState'] = (changes) => {
+export function SystemSection({ state, setState }: PanelSectionProps) {
+  const setStateAndRestart: PanelSectionProps['setState'] = (changes) => {
     setState(changes);
     postDeviceMessage({ type: 'restart' });
   };

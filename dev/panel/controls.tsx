@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { DeviceState } from '../device/deviceState';
 
-export interface SectionProps {
+export interface PanelSectionProps {
   state: DeviceState;
   setState: (changes: Partial<DeviceState>) => void;
 }

@@ -1,6 +1,6 @@
-import { createOverlayStore, type StatusMessage } from './overlayStore';
+import { createOverlayStore, type FeedbackMessage } from './overlayStore';
 
-function showMessages(...messages: Omit<StatusMessage, 'id'>[]) {
+function showMessages(...messages: Omit<FeedbackMessage, 'id'>[]) {
   const store = createOverlayStore();
   messages.forEach(store.showMessage);
   return store.getState().messages.map((message) => message.text);

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-export interface StatusMessage {
+export interface FeedbackMessage {
   id: number;
   kind: 'success' | 'info' | 'award' | 'error';
   title?: string;
@@ -16,7 +16,7 @@ export interface ConfirmOptions {
 }
 
 export interface OverlayState {
-  messages: readonly StatusMessage[];
+  messages: readonly FeedbackMessage[];
   confirmation: (ConfirmOptions & { resolve: (isConfirmed: boolean) => void }) | null;
   /** The mounted hosts, oldest first. A modal covers the others, so only the last one renders. */
   hostIds: readonly string[];
@@ -44,8 +44,8 @@ export function createOverlayStore() {
       return () => void listeners.delete(listener);
     },
     /** An error replaces the previous error, and any other message replaces an identical one. */
-    showMessage: (message: Omit<StatusMessage, 'id'>) => {
-      const isReplaced = ({ kind, title, text }: StatusMessage) =>
+    showMessage: (message: Omit<FeedbackMessage, 'id'>) => {
+      const isReplaced = ({ kind, title, text }: FeedbackMessage) =>
         kind === message.kind &&
         (kind === 'error' || (title === message.title && text === message.text));
       const messages = state.messages.filter((shownMessage) => !isReplaced(shownMessage));

@@ -5,8 +5,8 @@ import {
   getBoundingBox,
   getCameraForFix,
   type MapViewport,
-  MAX_ZOOM,
-  MIN_ZOOM,
+  MAX_CAMERA_ZOOM,
+  MIN_CAMERA_ZOOM,
   STREET_ZOOM,
 } from './viewport';
 import { getMetresPerDp, getWorldSize, projectCoordinate, unprojectPoint } from './webMercator';
@@ -18,7 +18,7 @@ const createRange = (min: number, max: number) => fc.double({ min, max, noNaN: t
 // Mapbox reports longitudes beyond 180 degrees after a pan across the antimeridian.
 const viewports = fc.record({
   center: fc.record({ lat: createRange(-85, 85), lng: createRange(-720, 720) }),
-  zoom: createRange(MIN_ZOOM, MAX_ZOOM),
+  zoom: createRange(MIN_CAMERA_ZOOM, MAX_CAMERA_ZOOM),
   width: fc.integer({ min: 100, max: 1400 }),
   height: fc.integer({ min: 100, max: 1400 }),
 });

@@ -23,8 +23,8 @@ export type MapViewport = MapCamera & ViewSize;
 /** West greater than east crosses the antimeridian. */
 export type BoundingBox = readonly [west: number, south: number, east: number, north: number];
 
-export const MIN_ZOOM = 0;
-export const MAX_ZOOM = 21;
+export const MIN_CAMERA_ZOOM = 0;
+export const MAX_CAMERA_ZOOM = 21;
 /** Shows a few blocks. */
 export const STREET_ZOOM = 16.6;
 /** Shows single trees apart. */
@@ -83,5 +83,5 @@ export function getCameraForFix({
   accuracyMetres,
 }: Coordinate & { accuracyMetres: number }): MapCamera {
   const zoom = Math.log2((getMetresPerDp(lat, 0) * ACCURACY_CIRCLE_RADIUS_DP) / accuracyMetres);
-  return { center: { lat, lng }, zoom: clampNumber(zoom, MIN_ZOOM, STREET_ZOOM) };
+  return { center: { lat, lng }, zoom: clampNumber(zoom, MIN_CAMERA_ZOOM, STREET_ZOOM) };
 }

@@ -41,7 +41,7 @@ export function createLiveEventsClient(transport: Transport, apiUrl: string): Li
     if (isReady && boundingBox) sendMessage({ type: 'subscribe', bbox: [...boundingBox] });
   }
 
-  function handleMessage(text: string): void {
+  function forwardMessage(text: string): void {
     const event: LiveEvent = JSON.parse(text);
     if (event.type === 'ready') {
       isReady = true;
@@ -62,7 +62,7 @@ export function createLiveEventsClient(transport: Transport, apiUrl: string): Li
     disconnect();
     socket = transport.openSocket(url, {
       onOpen: () => sendMessage({ type: 'authenticate', token }),
-      onMessage: handleMessage,
+      onMessage: forwardMessage,
       onClose: () => {
         socket = null;
         isReady = false;

@@ -10,7 +10,7 @@ import {
   USER_LOCATION_RADIUS,
 } from '@/components/map/markerSizes';
 import type { Coordinate } from '@/geo/coordinate';
-import { MAX_ZOOM } from '@/geo/viewport';
+import { MAX_CAMERA_ZOOM } from '@/geo/viewport';
 import { getMetresPerDp } from '@/geo/webMercator';
 import type { MapViewProps } from '@/services';
 import { useTheme } from '@/styles';
@@ -82,8 +82,8 @@ export function MapboxLayers({
               ['zoom'],
               0,
               getAccuracyRadius(0),
-              MAX_ZOOM,
-              getAccuracyRadius(MAX_ZOOM),
+              MAX_CAMERA_ZOOM,
+              getAccuracyRadius(MAX_CAMERA_ZOOM),
             ],
           }}
         />

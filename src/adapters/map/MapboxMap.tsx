@@ -17,8 +17,8 @@ import {
   CAMERA_IDLE_DELAY_MS,
   CAMERA_MOVE_DURATION_MS,
   type MapCamera,
-  MAX_ZOOM,
-  MIN_ZOOM,
+  MAX_CAMERA_ZOOM,
+  MIN_CAMERA_ZOOM,
 } from '@/geo/viewport';
 import type { MapViewProps } from '@/services';
 import { spacing, useTheme } from '@/styles';
@@ -127,8 +127,8 @@ export function MapboxMap({
         <Camera
           ref={cameraRef}
           defaultSettings={initialStop}
-          minZoomLevel={MIN_ZOOM}
-          maxZoomLevel={MAX_ZOOM}
+          minZoomLevel={MIN_CAMERA_ZOOM}
+          maxZoomLevel={MAX_CAMERA_ZOOM}
         />
         <MapboxLayers {...layerProps} />
       </MapView>

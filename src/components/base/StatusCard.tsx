@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { EitCoin } from '@/components/art';
-import type { StatusMessage } from '@/feedback/overlayStore';
+import type { FeedbackMessage } from '@/feedback/overlayStore';
 import { useServices } from '@/services';
 import { createStyles, useHasLargeText } from '@/styles';
 
@@ -21,7 +21,7 @@ const BADGES = {
 } as const;
 
 interface StatusCardProps {
-  message: StatusMessage;
+  message: FeedbackMessage;
   onDismiss: (messageId: number) => void;
 }
 

@@ -1,13 +1,13 @@
 export { Button, type ButtonAction, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
+export { ControlledField } from './ControlledField';
 export { CountBadge } from './CountBadge';
 export { EitBadge } from './EitBadge';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { Field } from './Field';
 export { FieldError } from './FieldError';
-export { FormField } from './FormField';
 export { FullScreenModal } from './FullScreenModal';
 export { Gradient } from './Gradient';
 export { Icon, type IconName } from './Icon';

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormField } from '@/components/base';
+import { Button, ControlledField } from '@/components/base';
 import { useErrorMessage, useFeedback, useUserName } from '@/hooks';
 import { useAddFriendMutation } from '@/hooks/friends/useFriends';
 import { createInviteCodeSchema } from '@/session/accountSchemas';
@@ -37,7 +37,7 @@ export function AddFriendForm({ initialCode = '', onAdded }: AddFriendFormProps)
 
   return (
     <>
-      <FormField
+      <ControlledField
         control={control}
         name="inviteCode"
         label={t('add.label')}

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormField } from '@/components/base';
+import { Button, ControlledField } from '@/components/base';
 import { useErrorMessage } from '@/hooks';
 import { useDisplayNameMutation } from '@/hooks/account/useProfileMutations';
 import { useAddFriendMutation } from '@/hooks/friends/useFriends';
@@ -42,7 +42,7 @@ export function ProfileStep({ onDone }: { onDone: () => void }) {
 
   return (
     <>
-      <FormField
+      <ControlledField
         control={control}
         name="displayName"
         label={t('profile.nameLabel')}
@@ -53,7 +53,7 @@ export function ProfileStep({ onDone }: { onDone: () => void }) {
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('inviteCode')}
       />
-      <FormField
+      <ControlledField
         control={control}
         name="inviteCode"
         label={t('profile.inviteLabel')}

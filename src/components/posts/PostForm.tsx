@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MAX_POST_LENGTH } from '@/api/posts';
-import { Button, FormField, Notice, Screen } from '@/components/base';
+import { Button, ControlledField, Notice, Screen } from '@/components/base';
 import { PhotoTile } from '@/components/forms/PhotoTile';
 import { useIsOnline } from '@/hooks';
 import type { PostDraft } from '@/hooks/posts/postDraft';
@@ -31,7 +31,7 @@ export function PostForm({ formDraft }: { formDraft: FormDraft<PostDraft> }) {
       }
     >
       {!isOnline && <Notice icon="cloud-off-outline" tone="info" message={t('composer.offline')} />}
-      <FormField
+      <ControlledField
         control={control}
         name="text"
         label={t('composer.text')}

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormField, Notice } from '@/components/base';
+import { ControlledField, Notice } from '@/components/base';
 import type { ItemFormContext } from '@/components/forms/ItemDraftLoader';
 import { ItemFormLayout } from '@/components/forms/ItemFormLayout';
 import { PhotoAndLocationFields } from '@/components/forms/PhotoAndLocationFields';
@@ -92,7 +92,7 @@ export function ReportForm({ context, fallbackCoordinate }: ReportFormProps) {
       {type && itemForm.location && itemForm.status === 'ready' && (
         <NearbyReports type={type} coordinate={itemForm.location} />
       )}
-      <FormField
+      <ControlledField
         multiline
         control={control}
         name="note"

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FormField } from '@/components/base';
+import { Button, ControlledField } from '@/components/base';
 import { useErrorMessage, useSession } from '@/hooks';
 import { useDisplayNameMutation } from '@/hooks/account/useProfileMutations';
 import { createDisplayNameSchema, DISPLAY_NAME_LENGTH } from '@/session/accountSchemas';
@@ -31,7 +31,7 @@ export function DisplayNameForm({ onSaved }: { onSaved: () => void }) {
 
   return (
     <>
-      <FormField
+      <ControlledField
         control={control}
         name="displayName"
         label={t('profile.nameLabel')}

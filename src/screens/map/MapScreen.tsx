@@ -13,7 +13,7 @@ import { MapStatus } from '@/components/map/MapStatus';
 import { MapTopBar } from '@/components/map/MapTopBar';
 import { NearbyMissions } from '@/components/map/NearbyMissions';
 import { PinList } from '@/components/map/PinList';
-import { MAX_ZOOM } from '@/geo/viewport';
+import { MAX_CAMERA_ZOOM } from '@/geo/viewport';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
 import { useMapContents } from '@/hooks/map/useMapContents';
 import { useMapMarkers } from '@/hooks/map/useMapMarkers';
@@ -64,7 +64,7 @@ function LiveMap({ navigation }: TabScreenProps<'Map'>) {
   const handleClusterPress = (clusterId: string) => {
     const cluster = layout.clusters.find(({ id }) => id === clusterId);
     if (!cluster || !viewport) return;
-    if (isClusterInseparable(cluster, MAX_ZOOM - 1)) setOverlappingPins(cluster.pins);
+    if (isClusterInseparable(cluster, MAX_CAMERA_ZOOM - 1)) setOverlappingPins(cluster.pins);
     else moveCamera({ center: cluster.coordinate, zoom: getClusterZoom(viewport.zoom) });
   };
 

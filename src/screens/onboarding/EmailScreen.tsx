@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { hasErrorCode } from '@/api/errors';
-import { Button, FormField, Text } from '@/components/base';
+import { Button, ControlledField, Text } from '@/components/base';
 import { OnboardingFrame } from '@/components/onboarding/OnboardingFrame';
 import { useErrorMessage } from '@/hooks';
 import { useRequestCodeMutation } from '@/hooks/onboarding/useSignInMutations';
@@ -34,7 +34,7 @@ export function EmailScreen({ navigation }: SignInScreenProps<'Email'>) {
   return (
     <OnboardingFrame step="email">
       <Text variant="caption">{t('email.message')}</Text>
-      <FormField
+      <ControlledField
         control={control}
         name="email"
         label={t('email.label')}

@@ -12,7 +12,7 @@ import { TreeActions } from '@/components/trees/TreeActions';
 import { TreeDetailLayout } from '@/components/trees/TreeDetailLayout';
 import { TreeHeading } from '@/components/trees/TreeHeading';
 import { TreeNotices } from '@/components/trees/TreeNotices';
-import { TreeOverview } from '@/components/trees/TreeOverview';
+import { TreeFacts } from '@/components/trees/TreeFacts';
 import { TreeQrCard } from '@/components/trees/TreeQrCard';
 import { type MenuAction, useActionMenu, useApiClient, useSession } from '@/hooks';
 import { useUnsentStories } from '@/hooks/stories/useStories';
@@ -102,7 +102,7 @@ function TreeDetail({ tree, deleteAction, navigation }: TreeDetailProps) {
         value={segment}
         onChange={setSegment}
       />
-      {segment === 'overview' && <TreeOverview tree={tree} />}
+      {segment === 'overview' && <TreeFacts tree={tree} />}
       {segment === 'stories' && <StoryList treeId={tree.id} />}
       {segment === 'qr' && <TreeQrCard tree={tree} />}
       {stored && (

@@ -14,8 +14,8 @@ import {
   CAMERA_IDLE_DELAY_MS,
   CAMERA_MOVE_DURATION_MS,
   type MapCamera,
-  MAX_ZOOM,
-  MIN_ZOOM,
+  MAX_CAMERA_ZOOM,
+  MIN_CAMERA_ZOOM,
   type ViewSize,
 } from '@/geo/viewport';
 import {
@@ -92,7 +92,7 @@ export function zoomCamera(
   isAnimated = false,
 ): void {
   'worklet';
-  const zoom = clampNumber(values.zoom.get() + zoomDelta, MIN_ZOOM, MAX_ZOOM);
+  const zoom = clampNumber(values.zoom.get() + zoomDelta, MIN_CAMERA_ZOOM, MAX_CAMERA_ZOOM);
   const shiftPerDp = 1 / getWorldSize(values.zoom.get()) - 1 / getWorldSize(zoom);
   const x = values.x.get() + focalOffset.x * shiftPerDp;
   const y = values.y.get() + focalOffset.y * shiftPerDp;
@@ -153,7 +153,7 @@ export function useAnimatedCamera({
     () => ({
       moveCamera(camera) {
         const target = projectCoordinate(camera.center);
-        const targetZoom = clampNumber(camera.zoom, MIN_ZOOM, MAX_ZOOM);
+        const targetZoom = clampNumber(camera.zoom, MIN_CAMERA_ZOOM, MAX_CAMERA_ZOOM);
         const deltaX = getWrappedDeltaX(x.get(), target.x);
         const distanceDp = Math.hypot(deltaX, target.y - y.get()) * getWorldSize(targetZoom);
         setCameraValues(

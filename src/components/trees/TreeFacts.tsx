@@ -9,7 +9,7 @@ import { useSpeciesCatalogue } from '@/hooks/species/useSpeciesCatalogue';
 import type { TreeView } from '@/hooks/trees/useTreeView';
 import { createStyles } from '@/styles';
 
-export function TreeOverview({ tree }: { tree: TreeView }) {
+export function TreeFacts({ tree }: { tree: TreeView }) {
   const { t } = useTranslation(['trees', 'species', 'cards']);
   const styles = useStyles();
   const language = useLanguage();

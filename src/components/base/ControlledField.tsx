@@ -7,18 +7,21 @@ import {
 
 import { Field, type FieldProps } from './Field';
 
-interface FormFieldProps<Values extends FieldValues, Output> extends Omit<FieldProps, 'value'> {
+interface ControlledFieldProps<Values extends FieldValues, Output> extends Omit<
+  FieldProps,
+  'value'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }
 
 /** A `Field` bound to react-hook-form. The schema's messages must already be translated. */
-export function FormField<Values extends FieldValues, Output>({
+export function ControlledField<Values extends FieldValues, Output>({
   control,
   name,
   error,
   ...fieldProps
-}: FormFieldProps<Values, Output>) {
+}: ControlledFieldProps<Values, Output>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
