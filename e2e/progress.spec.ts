@@ -75,7 +75,7 @@ test('without a home area World is the only area leaderboard, with a prompt', as
 
 test("the Rainforest shows each member's Oasis date and weeks left", async ({ openPhone }) => {
   const { page } = await openPhone({ path: '/community?segment=rainforest' });
-  await expect(page.getByText(/^In the Oasis since \d+ \w+/).first()).toBeVisible();
+  await expect(page.getByText(/^Member since \d+ \w+/).first()).toBeVisible();
   await expect(page.getByText(/^weeks? left$/).first()).toBeVisible();
 });
 

@@ -68,7 +68,12 @@ export function defineScene(name: string, arrangeScene: ArrangeScene): void {
     for (const { name: variantName, size, schemes, ...deviceState } of VARIANTS) {
       if (variantName !== (process.env.VARIANT ?? variantName)) continue;
       const openVariant = (options: PhoneOptions = {}) =>
-        openPhone({ ...options, size, device: { ...options.device, ...deviceState } });
+        openPhone({
+          ...options,
+          size,
+          colorScheme: schemes[0],
+          device: { ...options.device, ...deviceState },
+        });
       const { page } = await arrangeScene({
         openPhone: openVariant as OpenPhone,
         t: createI18n(deviceState.languageCode).t as SceneContext['t'],

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/map/useIsNarrow';
 import { createStyles, type Tone } from '@/styles';
 
 import { Card } from './Card';
@@ -21,15 +22,16 @@ interface StatTileProps {
 /** Shares the width of its row with its siblings. */
 export function StatTile({ value, label, icon, leading, tone, onPress, style }: StatTileProps) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Card
       padding="ms"
       accessibilityLabel={`${label}: ${value}`}
       onPress={onPress}
-      style={[styles.tile, style]}
+      style={[styles.tile, isNarrow && styles.stacked, style]}
     >
       {icon ? <IconBadge icon={icon} tone={tone} size={38} /> : leading}
-      <View style={styles.texts}>
+      <View style={!isNarrow && styles.texts}>
         <Text variant="section" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
           {value}
         </Text>
@@ -39,8 +41,9 @@ export function StatTile({ value, label, icon, leading, tone, onPress, style }: 
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ spacing }) => ({
   tile: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
   texts: { flex: 1 },
   value: { lineHeight: 26 },
 }));

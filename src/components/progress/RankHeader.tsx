@@ -1,16 +1,15 @@
 import { Trans, useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Progress } from '@/api/progress';
 import { Avatar, LeafDrawing, RankBadge } from '@/components/art';
 import { Gradient, PressableScale, ProgressBar, Text } from '@/components/base';
 import { useFormat, useSession } from '@/hooks';
+import { useIsNarrow } from '@/hooks/map/useIsNarrow';
 import { createStyles, useTheme } from '@/styles';
 
 /** How far the statistic tiles reach up into the header. */
 const HEADER_OVERLAP = 40;
-
-const NARROW_SCREEN_WIDTH = 360;
 
 interface RankHeaderProps {
   /** Undefined until it has loaded. */
@@ -52,7 +51,7 @@ function RankSummary({ progress, onPress }: { progress: Progress; onPress: () =>
   const styles = useStyles();
   const { formatNumber } = useFormat();
   const { user } = useSession();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   const { rank, nextRank, ranks, rankPoints } = progress;
   const rankName = t(`ranks.${rank.id}`);
   const position = t('rankPosition', {
@@ -111,15 +110,17 @@ function RankSummary({ progress, onPress }: { progress: Progress; onPress: () =>
         <Text variant="captionStrong" color="onDeep" maxFontSizeMultiplier={1.3}>
           {t('points', { count: rankPoints })}
         </Text>
-        <Text
-          variant="caption"
-          color="onDeepMuted"
-          align="right"
-          style={styles.threshold}
-          maxFontSizeMultiplier={1.3}
-        >
-          {nextRank && `${t(`ranks.${nextRank.id}`)} ·\u00a0${formatNumber(nextRank.minPoints)}`}
-        </Text>
+        {nextRank && (
+          <Text
+            variant="caption"
+            color="onDeepMuted"
+            align="right"
+            style={styles.threshold}
+            maxFontSizeMultiplier={1.3}
+          >
+            {`${t(`ranks.${nextRank.id}`)} ·\u00a0${formatNumber(nextRank.minPoints)}`}
+          </Text>
+        )}
       </View>
     </>
   );

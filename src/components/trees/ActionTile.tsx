@@ -1,7 +1,8 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName, PressableScale, Text } from '@/components/base';
-import { createStyles, useTheme } from '@/styles';
+import { useIsNarrow } from '@/hooks/map/useIsNarrow';
+import { createStyles, useHasLargeText, useTheme } from '@/styles';
 
 interface ActionTileProps {
   label: string;
@@ -15,7 +16,6 @@ interface ActionTileProps {
 /** As wide as the longest word of its label, so that no language or font scale breaks a word. */
 export function ActionTile({
   label,
-
   icon,
   variant = 'regular',
   isDisabled = false,
@@ -24,6 +24,8 @@ export function ActionTile({
 }: ActionTileProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const isPrimary = variant === 'primary';
   const isWide = variant !== 'regular';
   const iconColor = isPrimary ? 'onPrimary' : 'primary';
@@ -36,8 +38,9 @@ export function ActionTile({
       onPress={() => onPress()}
       style={[
         styles.tile,
-
         isWide && styles.wide,
+        hasLargeText && styles.halfRow,
+        isWide && (isNarrow || hasLargeText) && styles.fullRow,
         isPrimary && styles.primary,
         isDisabled && styles.disabled,
       ]}
@@ -73,6 +76,8 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.surface,
   },
   wide: { flexGrow: 3, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  halfRow: { minWidth: '45%' },
+  fullRow: { width: '100%' },
   primary: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: 0.45 },
   // Wider than most labels, which gives those tiles one width.
