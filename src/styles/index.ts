@@ -4,3 +4,4 @@ export { MIN_TARGET_SIZE, spacing, type SpacingName } from './tokens/spacing';
 export { type Tone, tones } from './tokens/tones';
 export { fontFamilies, type TextVariant } from './tokens/typography';
 export { useHasLargeText } from './useHasLargeText';
+export { useIsNarrow } from './useIsNarrow';

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { useIsNarrow } from '@/hooks/map/useIsNarrow';
-import { createStyles, type Tone } from '@/styles';
+import { createStyles, type Tone, useIsNarrow } from '@/styles';
 
 import { Card } from './Card';
 import type { IconName } from './Icon';

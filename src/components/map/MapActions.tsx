@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Gradient, Icon, type IconName, PressableScale, Text } from '@/components/base';
-import { useIsNarrow } from '@/hooks/map/useIsNarrow';
-import { createStyles, lightTheme, type Tone, tones } from '@/styles';
+import { createStyles, lightTheme, type Tone, tones, useIsNarrow } from '@/styles';
 
 const SCAN_BUTTON_SIZE = 84;
 

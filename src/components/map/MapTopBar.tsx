@@ -5,9 +5,8 @@ import { View } from 'react-native';
 import { EitCoin, Logo } from '@/components/art';
 import { IconButton, PressableScale, Text } from '@/components/base';
 import { useSession } from '@/hooks';
-import { useIsNarrow } from '@/hooks/map/useIsNarrow';
 import { usePendingCount } from '@/hooks/queue';
-import { createStyles, MIN_TARGET_SIZE } from '@/styles';
+import { createStyles, MIN_TARGET_SIZE, useIsNarrow } from '@/styles';
 
 const LOGO_SIZE = 32;
 

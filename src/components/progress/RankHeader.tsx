@@ -5,8 +5,7 @@ import type { Progress } from '@/api/progress';
 import { Avatar, LeafDrawing, RankBadge } from '@/components/art';
 import { Gradient, PressableScale, ProgressBar, Text } from '@/components/base';
 import { useFormat, useSession } from '@/hooks';
-import { useIsNarrow } from '@/hooks/map/useIsNarrow';
-import { createStyles, useTheme } from '@/styles';
+import { createStyles, useIsNarrow, useTheme } from '@/styles';
 
 /** How far the statistic tiles reach up into the header. */
 const HEADER_OVERLAP = 40;
