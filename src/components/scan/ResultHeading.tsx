@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import type { TreeSummary } from '@/api/trees';
 import { Text } from '@/components/base';
 import { useLanguage } from '@/hooks';
-import { useIsNarrow } from '@/hooks/map/useIsNarrow';
 import { MAX_PHOTO_COUNT, type ScanDraft } from '@/hooks/scan/useScanDraft';
 import { useTreeName } from '@/hooks/trees/useTreeName';
+import { useIsNarrow } from '@/styles';
 
 interface ResultHeadingProps {
   draft: ScanDraft;

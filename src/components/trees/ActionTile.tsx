@@ -1,8 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName, PressableScale, Text } from '@/components/base';
-import { useIsNarrow } from '@/hooks/map/useIsNarrow';
-import { createStyles, useHasLargeText, useTheme } from '@/styles';
+import { createStyles, useHasLargeText, useTheme, useIsNarrow } from '@/styles';
 
 interface ActionTileProps {
   label: string;
