@@ -11,7 +11,10 @@ import { saveSession } from '@/session/sessionStorage';
 import { buildProfile } from '../dev/server/factories';
 import { createTestEnvironment, type TestEnvironment } from './createTestEnvironment';
 
-// The default of one second is too short for a whole screen on a busy machine.
+// Time passes only inside `act`, `waitFor` and `findBy`, so no result depends on the machine's speed.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+// The default of one second is shorter than some of the app's own delays.
 configure({ asyncUtilTimeout: 15_000 });
 // The default scheduler is a timer, which would update components after `act` has returned.
 notifyManager.setScheduler(queueMicrotask);

@@ -7,7 +7,18 @@ from datetime import datetime
 from functools import cache
 from typing import Any, ClassVar
 
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine, func, select
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Select,
+    Text,
+    cast,
+    create_engine,
+    func,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from treeward.config import DatabaseSettings, load_settings
@@ -75,3 +86,9 @@ def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
 def acquire_advisory_lock(session: Session, name: str) -> None:
     """Serialise the transactions that use the same `name`, where no row exists to lock."""
     session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+
+
+def aggregate_as_json(statement: Select[*tuple[Any, ...]]) -> Select[str]:
+    """Return the rows as one JSON array, which is several times faster to read than many rows."""
+    rows_json = cast(func.json_agg(statement.subquery().table_valued()), Text)
+    return select(func.coalesce(rows_json, "[]"))

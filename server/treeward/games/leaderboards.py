@@ -4,75 +4,63 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CTE, SQLColumnExpression, func, select
+from sqlalchemy import CTE, ColumnElement, FromClause, func, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from treeward.games.grade import Game
 from treeward.games.models import GameRun
-from treeward.leaderboards.schemas import Leaderboard, LeaderboardEntry
-from treeward.leaderboards.service import NEIGHBOUR_COUNT, TOP_ENTRY_COUNT
-from treeward.progress.ranks import get_rank
+from treeward.leaderboards.schemas import Leaderboard
+from treeward.leaderboards.service import NEIGHBOUR_COUNT, TOP_ENTRY_COUNT, build_entry
 from treeward.users.models import User
-from treeward.users.schemas import PublicUser
+
+
+def build_run_order(game: Game, runs: FromClause) -> list[ColumnElement[Any]]:
+    duration = [] if game is Game.FLIGHT else [runs.c.finished_at - runs.c.started_at]
+    return [runs.c.score.desc(), *duration, runs.c.finished_at, runs.c.id]
 
 
 def build_standings(game: Game, day: date) -> CTE:
     """Columns: run_id, user_id, score, position and player_count."""
-    order: list[SQLColumnExpression[Any]] = [GameRun.score.desc()]
-    if game is not Game.FLIGHT:
-        order.append(GameRun.finished_at - GameRun.started_at)
-    order += [GameRun.finished_at, GameRun.id]
-
-    runs = (
-        select(
-            GameRun.id,
-            GameRun.user_id,
-            GameRun.score,
-            func.row_number().over(order_by=order).label("overall_index"),
-            func.row_number().over(partition_by=GameRun.user_id, order_by=order).label("own_index"),
-        )
+    best_runs = (
+        select(GameRun.id, GameRun.user_id, GameRun.score, GameRun.started_at, GameRun.finished_at)
         .where(GameRun.is_ranked, GameRun.game == game, GameRun.day == day)
+        .ext(distinct_on(GameRun.user_id))
+        .order_by(GameRun.user_id, *build_run_order(game, GameRun.__table__))
         .subquery()
     )
-    return (
-        select(
-            runs.c.id.label("run_id"),
-            runs.c.user_id,
-            runs.c.score,
-            func.row_number().over(order_by=runs.c.overall_index).label("position"),
-            func.count().over().label("player_count"),
-        )
-        .where(runs.c.own_index == 1)
-        .cte("standings")
-    )
+    return select(
+        best_runs.c.id.label("run_id"),
+        best_runs.c.user_id,
+        best_runs.c.score,
+        func.row_number().over(order_by=build_run_order(game, best_runs)).label("position"),
+        func.count().over().label("player_count"),
+    ).cte("standings")
 
 
 def get_daily_leaderboard(session: Session, user_id: UUID, game: Game, day: date) -> Leaderboard:
     standings = build_standings(game, day)
     position = standings.c.position
     own_position = select(position).where(standings.c.user_id == user_id).scalar_subquery()
-    is_neighbour = func.abs(position - own_position) <= NEIGHBOUR_COUNT
     rows = session.execute(
-        select(User, position, standings.c.score, is_neighbour)
+        select(position, User.id, User.display_name, User.rank_points, standings.c.score)
         .join(standings, standings.c.user_id == User.id)
-        .where((position <= TOP_ENTRY_COUNT) | is_neighbour)
+        .where(
+            (position <= TOP_ENTRY_COUNT) | (func.abs(position - own_position) <= NEIGHBOUR_COUNT)
+        )
         .order_by(position)
     )
-    leaderboard = Leaderboard(top_entries=[], own_entry=None, neighbour_entries=[])
-    for user, entry_position, score, is_entry_neighbour in rows:
-        entry = LeaderboardEntry(
-            position=entry_position,
-            user=PublicUser.model_validate(user),
-            rank=get_rank(user.rank_points),
-            score=score,
-        )
-        if entry.position <= TOP_ENTRY_COUNT:
-            leaderboard.top_entries.append(entry)
-        if is_entry_neighbour:
-            leaderboard.neighbour_entries.append(entry)
-        if user.id == user_id:
-            leaderboard.own_entry = entry
-    return leaderboard
+    entries = [build_entry(*row) for row in rows]
+    own_entry = next((entry for entry in entries if entry.user.id == user_id), None)
+    return Leaderboard(
+        top_entries=entries[:TOP_ENTRY_COUNT],
+        own_entry=own_entry,
+        neighbour_entries=[
+            entry
+            for entry in entries
+            if own_entry and abs(entry.position - own_entry.position) <= NEIGHBOUR_COUNT
+        ],
+    )
 
 
 def get_best_scores(session: Session, user_id: UUID, day: date) -> dict[Game, int | None]:

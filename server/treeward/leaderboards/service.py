@@ -56,14 +56,16 @@ def list_ranked_users(
     )
 
 
+def build_entry(
+    position: int, user_id: UUID, display_name: str | None, rank_points: int, score: int
+) -> LeaderboardEntry:
+    user = PublicUser(id=user_id, display_name=display_name)
+    return LeaderboardEntry(position=position, user=user, rank=get_rank(rank_points), score=score)
+
+
 def build_entries(users: Sequence[RankedUser], first_position: int) -> list[LeaderboardEntry]:
     return [
-        LeaderboardEntry(
-            position=position,
-            user=PublicUser(id=user_id, display_name=display_name),
-            rank=get_rank(rank_points),
-            score=rank_points,
-        )
+        build_entry(position, user_id, display_name, rank_points, score=rank_points)
         for position, (user_id, display_name, rank_points) in enumerate(users, first_position)
     ]
 

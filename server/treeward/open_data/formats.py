@@ -7,7 +7,6 @@ from typing import Any
 from xml.etree import ElementTree
 
 from fastapi import Response
-from pydantic_core import to_json
 
 # XML 1.0 cannot represent these characters, even escaped.
 XML_FORBIDDEN_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
@@ -33,8 +32,10 @@ def render_xml(list_tag: str, item_tag: str, items: list[dict[str, Any]]) -> byt
 
 
 def create_list_response(
-    response_format: ResponseFormat, list_tag: str, item_tag: str, items: list[dict[str, Any]]
+    response_format: ResponseFormat, list_tag: str, item_tag: str, items_json: str
 ) -> Response:
     if response_format is ResponseFormat.XML:
-        return Response(render_xml(list_tag, item_tag, items), media_type="text/xml")
-    return Response(to_json(items), media_type="application/json; charset=utf-8")
+        return Response(
+            render_xml(list_tag, item_tag, json.loads(items_json)), media_type="text/xml"
+        )
+    return Response(items_json, media_type="application/json; charset=utf-8")

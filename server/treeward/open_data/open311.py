@@ -6,11 +6,12 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import BaseModel, BeforeValidator, Field
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import Session
 
 from treeward.clock import get_current_time
 from treeward.config import get_settings
+from treeward.database import aggregate_as_json
 from treeward.map.models import ReportType
 from treeward.reports.models import Report, ReportStatus
 from treeward.schemas import DeviceTime
@@ -85,37 +86,25 @@ def build_conditions(query: RequestQuery) -> list[ColumnElement[bool]]:
     ]
 
 
-def list_requests(session: Session, query: RequestQuery) -> list[dict[str, Any]]:
-    reports = session.execute(
+def fetch_requests_json(session: Session, query: RequestQuery) -> str:
+    service_names = {report_type: name for report_type, (name, _) in SERVICE_TEXTS.items()}
+    updated_at = func.coalesce(Report.resolved_at, Report.created_at)
+    requests = (
         select(
-            Report.id,
-            Report.status,
-            Report.type,
-            Report.note,
-            Report.created_at,
-            Report.resolved_at,
+            Report.id.label("service_request_id"),
+            case(REQUEST_STATUSES, value=Report.status).label("status"),
+            case(service_names, value=Report.type).label("service_name"),
+            Report.type.label("service_code"),
+            Report.note.label("description"),
+            func.date_trunc("second", Report.created_at).label("requested_datetime"),
+            func.date_trunc("second", updated_at).label("updated_datetime"),
             Report.lat,
-            Report.lng,
-            Report.photo_key,
+            Report.lng.label("long"),
+            (f"{get_settings().public_url}/media/" + Report.photo_key).label("media_url"),
         )
         .where(~Report.is_hidden, *build_conditions(query))
         .order_by(Report.created_at.desc(), Report.id.desc())
         .offset((query.page - 1) * query.page_size)
         .limit(query.page_size)
     )
-    public_url = get_settings().public_url
-    return [
-        {
-            "service_request_id": str(report_id),
-            "status": REQUEST_STATUSES[status],
-            "service_name": SERVICE_TEXTS[report_type][0],
-            "service_code": report_type,
-            "description": note,
-            "requested_datetime": created_at.isoformat(timespec="seconds"),
-            "updated_datetime": (resolved_at or created_at).isoformat(timespec="seconds"),
-            "lat": lat,
-            "long": lng,
-            "media_url": f"{public_url}/media/{key}" if key else None,
-        }
-        for report_id, status, report_type, note, created_at, resolved_at, lat, lng, key in reports
-    ]
+    return session.scalars(aggregate_as_json(requests)).one()

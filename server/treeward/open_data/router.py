@@ -1,3 +1,4 @@
+import json
 from typing import Annotated
 from uuid import UUID
 
@@ -6,7 +7,7 @@ from fastapi import APIRouter, Depends, Query, Request, Response
 from treeward.dependencies import DatabaseSession
 from treeward.errors import NotFoundError
 from treeward.open_data.formats import ResponseFormat, create_list_response
-from treeward.open_data.open311 import RequestQuery, list_requests, list_services
+from treeward.open_data.open311 import RequestQuery, fetch_requests_json, list_services
 from treeward.rate_limits import enforce_rate_limit, get_client_address
 
 FEED_LIMIT_PER_IP_ADDRESS = "300/minute"
@@ -26,7 +27,7 @@ router = APIRouter(
 
 @router.get("/services.{response_format}")
 def list_open311_services(response_format: ResponseFormat) -> Response:
-    return create_list_response(response_format, "services", "service", list_services())
+    return create_list_response(response_format, "services", "service", json.dumps(list_services()))
 
 
 @router.get("/requests.{response_format}")
@@ -35,15 +36,15 @@ def list_open311_requests(
     query: Annotated[RequestQuery, Query()],
     session: DatabaseSession,
 ) -> Response:
-    requests = list_requests(session, query)
-    return create_list_response(response_format, "service_requests", "request", requests)
+    requests_json = fetch_requests_json(session, query)
+    return create_list_response(response_format, "service_requests", "request", requests_json)
 
 
 @router.get("/requests/{request_id}.{response_format}")
 def get_open311_request(
     request_id: UUID, response_format: ResponseFormat, session: DatabaseSession
 ) -> Response:
-    requests = list_requests(session, RequestQuery(service_request_id=[str(request_id)]))
-    if not requests:
+    requests_json = fetch_requests_json(session, RequestQuery(service_request_id=[str(request_id)]))
+    if requests_json == "[]":
         raise NotFoundError("REPORT_NOT_FOUND", "No verified report has this ID.")
-    return create_list_response(response_format, "service_requests", "request", requests)
+    return create_list_response(response_format, "service_requests", "request", requests_json)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session, selectinload
+from sqlalchemy.orm import Session, joinedload
 
 from treeward.clock import get_current_day, get_day_start
 from treeward.errors import ConflictError
@@ -68,13 +68,15 @@ def list_voted_candidates(session: Session, day: date, limit: int) -> list[Candi
         )
         .where(Vote.day == day)
         .group_by(Vote.tree_id)
+        .order_by(func.count().desc(), func.max(Vote.created_at), Vote.tree_id)
         .subquery()
     )
+    # The subquery has the same order, so PostgreSQL stops joining once it has `limit` trees.
     rows = session.execute(
         select(Tree, totals.c.vote_count)
         .join(totals, totals.c.tree_id == Tree.id)
         .where(IS_TREE_PUBLIC)
-        .options(selectinload(Tree.creator), selectinload(Tree.guardian))
+        .options(joinedload(Tree.creator), joinedload(Tree.guardian))
         .order_by(totals.c.vote_count.desc(), totals.c.last_voted_at, Tree.id)
         .limit(limit)
     )
@@ -91,7 +93,7 @@ def list_candidates(session: Session, day: date) -> list[Candidate]:
             Tree.status == TreeStatus.ACTIVE,
             Tree.id.not_in([candidate.tree_id for candidate in candidates]),
         )
-        .options(selectinload(Tree.creator), selectinload(Tree.guardian))
+        .options(joinedload(Tree.creator), joinedload(Tree.guardian))
         .order_by(Tree.created_at.desc(), Tree.id.desc())
         .limit(MAX_CANDIDATE_COUNT - len(candidates))
     )

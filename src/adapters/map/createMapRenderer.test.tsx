@@ -55,11 +55,7 @@ function moveMapbox(center: number[]) {
   act(() => jest.advanceTimersByTime(CAMERA_IDLE_DELAY_MS));
 }
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  jest.clearAllMocks();
-});
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.clearAllMocks());
 
 it('shows the plain map and never starts Mapbox without a token', async () => {
   await renderMap(undefined);

@@ -8,11 +8,7 @@ import { renderApp } from '@test/render';
 import type { DeviceState } from '../../../dev/device/deviceState';
 import { buildTree } from '../../../dev/server/factories';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  mockActionSheet();
-});
-afterEach(() => jest.useRealTimers());
+beforeEach(mockActionSheet);
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 

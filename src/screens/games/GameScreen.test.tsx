@@ -151,10 +151,7 @@ describe('an unsent result', () => {
 });
 
 describe('the flight view', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('renders once per second of flight, not once per frame', async () => {
-    jest.useFakeTimers();
     const onRender = jest.fn();
     await renderWithProviders(
       <Profiler id="flight" onRender={onRender}>

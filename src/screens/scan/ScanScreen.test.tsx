@@ -41,9 +41,6 @@ async function waitForUpload(environment: TestEnvironment, uploadIndex = 0) {
   return getRequests(environment, 'put')[uploadIndex]?.body;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('choosing the species', () => {
   it('saves the best suggestion with its confidence and the accuracy of the fix', async () => {
     const environment = await takePhoto();

@@ -8,7 +8,7 @@ import {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import {
   CAMERA_IDLE_DELAY_MS,
@@ -161,9 +161,11 @@ export function useAnimatedCamera({
           { x: x.get() + deltaX, y: target.y, zoom: targetZoom },
           distanceDp <= MAX_ANIMATED_DISTANCE_DP,
         );
+        // The reaction above misses a jump that precedes its first run.
+        scheduleOnUI(restartIdleTimer);
       },
     }),
-    [values, x, y],
+    [restartIdleTimer, values, x, y],
   );
 
   return { values, size, idleCamera, handleLayout, restartIdleTimer };
