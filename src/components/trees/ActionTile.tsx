@@ -1,7 +1,7 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import { Icon, type IconName, PressableScale, Text } from '@/components/base';
-import { createStyles, useHasLargeText, useTheme, useIsNarrow } from '@/styles';
+import { createStyles, useHasLargeText, useIsNarrow, useTheme } from '@/styles';
 
 interface ActionTileProps {
   label: string;
@@ -39,7 +39,7 @@ export function ActionTile({
         styles.tile,
         isWide && styles.wide,
         hasLargeText && styles.halfRow,
-        isWide && (isNarrow || hasLargeText) && styles.fullRow,
+        isWide && isNarrow && styles.fullRow,
         isPrimary && styles.primary,
         isDisabled && styles.disabled,
       ]}
