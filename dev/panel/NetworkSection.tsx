@@ -8,7 +8,7 @@ const FAULT_OPTIONS: [Fault[], string][] = [
   [[{ type: 'timeout' }], 'Timeout'],
   [[{ type: 'dropRequest' }], 'Drop request'],
   [[{ type: 'dropResponse' }], 'Drop response'],
-  [[{ type: 'refuse', status: 422, code: 'INVALID_INPUT' }], 'Refuse (422)'],
+  [[{ type: 'refuse', status: 422, code: 'INVALID_REQUEST' }], 'Refuse (422)'],
   [[{ type: 'refuse', status: 401, code: 'UNAUTHORISED' }], 'Session expired (401)'],
   [[{ type: 'refuse', status: 500, code: 'INTERNAL_ERROR' }], 'Server error (500)'],
   [[{ type: 'captivePortal' }], 'Captive portal'],

@@ -7,7 +7,7 @@ import type { ApiClient } from './client';
 /** Allows a 1 MB file on a 100 kbit/s connection. */
 export const MEDIA_UPLOAD_TIMEOUT_MS = 120_000;
 
-// The local file is deleted on the strength of this reply, so its shape is checked.
+// The local file is deleted after this response, so its shape is validated.
 const mediaKeySchema = z.union([
   z.object({ photoKey: z.string() }).transform(({ photoKey }) => photoKey),
   z.object({ audioKey: z.string() }).transform(({ audioKey }) => audioKey),

@@ -7,7 +7,7 @@ import type { MediaFiles } from '@/services/mediaFiles';
 
 import type { QueueItem } from './queueItem';
 
-// The local file is deleted on the strength of this reply, so its shape is checked.
+// The local file is deleted after this response, so its shape is validated.
 const storedRecordSchema = z.object({
   id: z.string(),
   award: z.object({ outcome: z.string() }).nullish(),

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 
 import type { Story } from '@/api/stories';
 import { createTestEnvironment } from '@test/createTestEnvironment';
@@ -51,6 +52,33 @@ describe('the recorder', () => {
 
     expect(screen.getByRole('button', { name: 'Play your recording' })).toBeOnTheScreen();
     expect(screen.getByText('1:00')).toBeOnTheScreen();
+  });
+
+  it('starts one recording after a double tap', async () => {
+    const { services } = await openTree();
+    const startRecording = jest.spyOn(services.audioRecorder, 'startRecording');
+    await pressButton('Record Story');
+    const startButton = await screen.findByRole('button', { name: 'Start recording' });
+
+    await act(async () => {
+      fireEvent.press(startButton);
+      fireEvent.press(startButton);
+    });
+
+    expect(startRecording).toHaveBeenCalledTimes(1);
+  });
+
+  it('stacks its discard dialog as a second modal only on Android', async () => {
+    await openTree();
+    await recordFor(2000);
+
+    await pressButton('Close');
+
+    await screen.findByRole('button', { name: 'Discard' });
+    const openModals = screen
+      .UNSAFE_getAllByType(Modal)
+      .filter(({ props }) => props.visible !== false);
+    expect(openModals).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
   });
 
   it('refuses a recording of under a second', async () => {

@@ -19,7 +19,7 @@ interface TreeNoticesProps {
   onCorrectSpecies?: () => void;
 }
 
-/** The tree's open business: sending, recognition, moderation and a missing photo. */
+/** Notices about the tree's upload, recognition, moderation and missing photo. */
 export function TreeNotices({ tree, onCorrectSpecies }: TreeNoticesProps) {
   const { t } = useTranslation('trees');
   const { stored } = tree;

@@ -18,7 +18,7 @@ import { getFlightPlay } from './frameLoop';
 import { useFlightLoop } from './useFlightLoop';
 
 const FLAP_KEYS = [' ', 'ArrowUp', 'w'];
-/** Lets the bird land, and keeps the last frantic taps off the Result screen's buttons. */
+/** Covers the fall animation, so that late flap taps cannot press the Result screen's buttons. */
 const ENDING_DURATION_MS = 1200;
 
 export function FlightGame(props: GameViewProps<'flight'>) {

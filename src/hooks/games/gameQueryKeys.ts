@@ -5,6 +5,6 @@ export const gameQueryKeys = {
   all: ['games'],
   atlas: ['games', 'atlas'],
   summary: ['games', 'summary'],
-  leaderboard: (game: GameId) => ['games', 'leaderboard', game],
-  challenge: (challengeId: string) => ['challenges', challengeId],
+  getLeaderboardKey: (game: GameId) => ['games', 'leaderboard', game],
+  getChallengeKey: (challengeId: string) => ['challenges', challengeId],
 };

@@ -12,7 +12,7 @@ import { gameQueryKeys } from './gameQueryKeys';
 export function useChallengeQuery(challengeId: string) {
   const client = useApiClient();
   return useQuery({
-    queryKey: gameQueryKeys.challenge(challengeId),
+    queryKey: gameQueryKeys.getChallengeKey(challengeId),
     queryFn: () => fetchChallenge(client, challengeId),
     // A challenge never changes, and a refetch after its expiry would interrupt a run.
     staleTime: 'static',

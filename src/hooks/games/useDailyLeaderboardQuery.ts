@@ -9,7 +9,7 @@ import { gameQueryKeys } from './gameQueryKeys';
 export function useDailyLeaderboardQuery(game: GameId) {
   const client = useApiClient();
   return useQuery({
-    queryKey: gameQueryKeys.leaderboard(game),
+    queryKey: gameQueryKeys.getLeaderboardKey(game),
     queryFn: () => fetchDailyLeaderboard(client, game),
   });
 }

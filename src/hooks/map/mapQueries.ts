@@ -6,9 +6,9 @@ import type { BoundingBox, MapCamera } from '@/geo/viewport';
 
 export const mapKeys = {
   all: ['map'] as const,
-  contents: (boundingBox: BoundingBox | null, filter: MapFilter) =>
+  getContentsKey: (boundingBox: BoundingBox | null, filter: MapFilter) =>
     ['map', 'contents', boundingBox, filter] as const,
-  missions: (origin: Coordinate | null) => ['map', 'missions', origin] as const,
+  getMissionsKey: (origin: Coordinate | null) => ['map', 'missions', origin] as const,
 };
 
 export const VIEWPORT_QUERY_GC_TIME_MS = 30_000;

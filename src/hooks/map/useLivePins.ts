@@ -23,7 +23,7 @@ export function useLivePins(boundingBox: BoundingBox | null, filter: MapFilter):
   const refetchTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [livePinIds, setLivePinIds] = useState<string[]>([]);
   const newestOwnId = useQueueItems()[0]?.id;
-  const queryKey = mapKeys.contents(boundingBox, filter);
+  const queryKey = mapKeys.getContentsKey(boundingBox, filter);
 
   useEffect(() => {
     if (boundingBox) liveEventsClient.setBoundingBox(boundingBox);

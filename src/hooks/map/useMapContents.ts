@@ -37,7 +37,7 @@ export function useMapContents(viewport: MapViewport | null, filter: MapFilter):
   );
 
   const query = useQuery({
-    queryKey: mapKeys.contents(boundingBox, filter),
+    queryKey: mapKeys.getContentsKey(boundingBox, filter),
     queryFn: boundingBox ? () => fetchMapContents(client, boundingBox, filter) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: VIEWPORT_QUERY_GC_TIME_MS,

@@ -13,7 +13,7 @@ export function useNearbyMissionsQuery(origin: Coordinate | null): UseQueryResul
   const client = useApiClient();
   const roundedOrigin = origin && roundCoordinate(origin, ORIGIN_DECIMAL_COUNT);
   return useQuery({
-    queryKey: mapKeys.missions(roundedOrigin),
+    queryKey: mapKeys.getMissionsKey(roundedOrigin),
     queryFn: roundedOrigin ? () => fetchNearbyMissions(client, roundedOrigin) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: VIEWPORT_QUERY_GC_TIME_MS,

@@ -12,7 +12,7 @@ export const moderationKeys = {
   all: ['moderation'],
   counts: ['moderation', 'counts'],
   decisions: ['moderation', 'decisions'],
-  section: (section: QueueSection) => ['moderation', 'section', section],
+  getSectionKey: (section: QueueSection) => ['moderation', 'section', section],
 } as const;
 
 export function useQueueCountsQuery() {
@@ -25,7 +25,7 @@ export function useQueueEntriesQuery(section: QueueSection) {
   const client = useApiClient();
   const queryClient = useQueryClient();
   return useCursorListQuery({
-    queryKey: moderationKeys.section(section),
+    queryKey: moderationKeys.getSectionKey(section),
     fetchPage: (cursor) => {
       void queryClient.refetchQueries(
         { queryKey: moderationKeys.counts },

@@ -10,21 +10,24 @@ import type { PostDraft } from './postDraft';
 
 const postKeys = {
   feeds: ['posts', 'feed'],
-  feed: (scope: FeedScope) => ['posts', 'feed', scope],
-  detail: (postId: string) => ['posts', 'detail', postId],
+  getFeedKey: (scope: FeedScope) => ['posts', 'feed', scope],
+  getDetailKey: (postId: string) => ['posts', 'detail', postId],
 } as const;
 
 export function useFeedQuery(scope: FeedScope) {
   const client = useApiClient();
   return useCursorListQuery({
-    queryKey: postKeys.feed(scope),
+    queryKey: postKeys.getFeedKey(scope),
     fetchPage: (cursor) => fetchPosts(client, scope, cursor),
   });
 }
 
 export function usePostQuery(postId: string) {
   const client = useApiClient();
-  return useQuery({ queryKey: postKeys.detail(postId), queryFn: () => fetchPost(client, postId) });
+  return useQuery({
+    queryKey: postKeys.getDetailKey(postId),
+    queryFn: () => fetchPost(client, postId),
+  });
 }
 
 /** `onPublished` also runs when the form has unmounted in the meantime. */

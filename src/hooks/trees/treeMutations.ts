@@ -16,7 +16,7 @@ function useTreeMutation<Input>(
   return useMutation({
     mutationFn,
     onSuccess: (tree) => {
-      queryClient.setQueryData(treeKeys.detail(tree.id), tree);
+      queryClient.setQueryData(treeKeys.getDetailKey(tree.id), tree);
       showSuccess(successMessage);
     },
     onError: (error) => showError(error),

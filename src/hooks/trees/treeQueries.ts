@@ -15,9 +15,9 @@ import type { Coordinate } from '@/geo/coordinate';
 import { type CursorListQuery, useApiClient, useCursorListQuery } from '@/hooks';
 
 export const treeKeys = {
-  detail: (treeId: string | undefined) => ['trees', 'detail', treeId] as const,
-  nearby: (position: Coordinate | null) => ['trees', 'nearby', position] as const,
-  own: (relation: TreeRelation | 'planted') => ['trees', 'own', relation] as const,
+  getDetailKey: (treeId: string | undefined) => ['trees', 'detail', treeId] as const,
+  getNearbyKey: (position: Coordinate | null) => ['trees', 'nearby', position] as const,
+  getOwnKey: (relation: TreeRelation | 'planted') => ['trees', 'own', relation] as const,
 };
 
 /** The server sends no events while Redis is down, so a pending species is also polled. */
@@ -30,7 +30,7 @@ export function useTreeQuery<Data = Tree>(
 ): UseQueryResult<Data> {
   const client = useApiClient();
   return useQuery({
-    queryKey: treeKeys.detail(treeId),
+    queryKey: treeKeys.getDetailKey(treeId),
     queryFn: treeId ? () => fetchTree(client, treeId) : skipToken,
     select,
     refetchInterval: ({ state }) =>
@@ -42,7 +42,7 @@ export function useTreeQuery<Data = Tree>(
 export function useNearbyTreesQuery(position: Coordinate | null): UseQueryResult<NearbyTree[]> {
   const client = useApiClient();
   return useQuery({
-    queryKey: treeKeys.nearby(position),
+    queryKey: treeKeys.getNearbyKey(position),
     queryFn: position ? () => fetchNearbyTrees(client, position) : skipToken,
     gcTime: 0,
   });
@@ -51,7 +51,7 @@ export function useNearbyTreesQuery(position: Coordinate | null): UseQueryResult
 export function useOwnTreesQuery(relation: TreeRelation): CursorListQuery<TreeSummary> {
   const client = useApiClient();
   return useCursorListQuery({
-    queryKey: treeKeys.own(relation),
+    queryKey: treeKeys.getOwnKey(relation),
     fetchPage: (cursor) => fetchOwnTrees(client, relation, cursor),
     meta: { isPersisted: true },
   });
@@ -60,7 +60,7 @@ export function useOwnTreesQuery(relation: TreeRelation): CursorListQuery<TreeSu
 export function useOwnPlantingsQuery(): CursorListQuery<PlantingSummary> {
   const client = useApiClient();
   return useCursorListQuery({
-    queryKey: treeKeys.own('planted'),
+    queryKey: treeKeys.getOwnKey('planted'),
     fetchPage: (cursor) => fetchOwnPlantings(client, cursor),
     meta: { isPersisted: true },
   });

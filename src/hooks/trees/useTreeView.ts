@@ -68,7 +68,7 @@ export function useTreeView(itemId: string): RecordQuery<TreeView>['query'] {
   } = useTreeQuery(isUnsent ? undefined : treeId, convertTree);
   const { data: snapshot } = useQuery(mapSnapshotOptions);
 
-  const queryKey = treeKeys.detail(treeId);
+  const queryKey = treeKeys.getDetailKey(treeId);
   const refetchTree = (changedId: string) => {
     if (changedId === treeId) void queryClient.invalidateQueries({ queryKey });
   };
