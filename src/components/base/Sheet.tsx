@@ -128,5 +128,10 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   title: { flex: 1 },
   content: { gap: spacing.ms, padding: spacing.md, paddingTop: spacing.xs },
   shrinkable: { flexShrink: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.ms },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.ms,
+  },
 }));
