@@ -8,6 +8,7 @@ import numpy as np
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
+from torch.optim.swa_utils import AveragedModel
 
 from training.checkpoints import iterate_rounds
 from training.linear_head import compute_log_frequencies
@@ -76,7 +77,9 @@ class FineTuner:
         ]
 
     def train(self, *, round_count: int, seed: int, checkpoint_path: Path) -> None:
-        components = [self.student, *self.optimisers]
+        """Leave the student with the mean of its weights after each round, which overfits less."""
+        average = AveragedModel(self.student)
+        components = [self.student, *self.optimisers, average]
         for round_index, progress_bar in iterate_rounds(round_count, components, checkpoint_path):
             random = np.random.default_rng([seed, 2, round_index])
             generators = random.spawn(STEPS_PER_ROUND * BATCH_SIZE // SHARD_SIZE)
@@ -90,10 +93,12 @@ class FineTuner:
                     round_index * STEPS_PER_ROUND + step, round_count * STEPS_PER_ROUND
                 )
                 losses += self._run_step(shards[step * shard_count :][:shard_count], rate_factor)
+            average.update_parameters(self.student)
             mean_losses = (losses / STEPS_PER_ROUND).tolist()
             progress_bar.set_postfix(
                 dict(zip(LOSS_WEIGHTS, mean_losses, strict=True)), refresh=False
             )
+        self.student.load_state_dict(average.module.state_dict())
 
     @torch.no_grad()
     def _prepare_shard(self, random: np.random.Generator) -> Samples:
