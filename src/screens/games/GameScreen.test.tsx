@@ -67,8 +67,8 @@ describe('a run', () => {
     const environment = createGameEnvironment();
     await startFlight(environment);
 
-    act(() => environment.device.setState({ isForeground: false }));
-    act(() => environment.device.setState({ isForeground: true }));
+    await act(async () => environment.device.setState({ isForeground: false }));
+    await act(async () => environment.device.setState({ isForeground: true }));
 
     expect(screen.getByRole('heading', { name: 'Paused' })).toBeOnTheScreen();
   });
