@@ -2,7 +2,7 @@ import vectors from '@test/flight-vectors.json';
 import { createTestEnvironment, type TestEnvironment } from '@test/createTestEnvironment';
 import { pressButton } from '@test/interactions';
 import { renderApp, renderWithProviders, signIn } from '@test/render';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import type { RunResult } from '@/api/games';
