@@ -111,6 +111,16 @@ describe('status card', () => {
     return renderApp({ environment, path: '/settings' });
   }
 
+  it('removes the previous account’s error when a 401 ends the session', async () => {
+    const { device } = await renderFailingExport();
+    await pressButton('Export my data');
+    await screen.findByText(/E503/);
+    act(() => device.setState({ faults: [{ type: 'refuse', status: 401, code: 'UNAUTHORISED' }] }));
+    await pressButton('Export my data');
+    await screen.findByLabelText('E-mail');
+    expect(screen.queryByText(/E503/)).toBeNull();
+  });
+
   it('copies the text of an error', async () => {
     const { device } = await renderFailingExport();
     await pressButton('Export my data');

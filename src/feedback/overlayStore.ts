@@ -64,6 +64,12 @@ export function createOverlayStore() {
       state.confirmation?.resolve(isConfirmed);
       updateState({ confirmation: null });
     },
+    /** Declines an open confirmation and removes errors. Other messages dismiss themselves. */
+    clearPersistentOverlays: () => {
+      state.confirmation?.resolve(false);
+      const messages = state.messages.filter((message) => message.kind !== 'error');
+      updateState({ messages, confirmation: null });
+    },
     registerHost: (hostId: string) => {
       updateState({ hostIds: [...state.hostIds, hostId] });
       return () => updateState({ hostIds: state.hostIds.filter((id) => id !== hostId) });

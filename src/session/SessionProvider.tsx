@@ -3,7 +3,9 @@ import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react'
 
 import { createQueryClient } from '@/api/queryClient';
 import { fetchCurrentUser } from '@/api/users';
+import { OverlayContext } from '@/feedback/overlayStore';
 import { useServices } from '@/services';
+import { useRequiredContext } from '@/utils/useRequiredContext';
 
 import { AccountProvider } from './AccountProvider';
 import { ApiClientContext, SignInContext } from './contexts';
@@ -13,6 +15,7 @@ import { clearSession, loadStoredSession, saveSession, type StoredSession } from
 /** Renders nothing until the stored session is read, and remounts `children` with each account. */
 export function SessionProvider({ children }: { children: ReactNode }) {
   const services = useServices();
+  const overlayStore = useRequiredContext(OverlayContext, 'AppProviders');
   const [session, setSession] = useState<StoredSession | null>();
   const activeTokenRef = useRef<string>(undefined);
   const [anonymousClient] = useState(() => createSessionClient(services, null));
@@ -46,10 +49,11 @@ export function SessionProvider({ children }: { children: ReactNode }) {
     async (token: string) => {
       // A late 401 for the previous account's token must not end the current session.
       if (!isActiveToken(token)) return;
+      overlayStore.clearPersistentOverlays();
       activateSession(null);
       await clearSession(services);
     },
-    [services, activateSession, isActiveToken],
+    [services, overlayStore, activateSession, isActiveToken],
   );
 
   if (session === undefined) return null;
