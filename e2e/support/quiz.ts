@@ -5,6 +5,7 @@ import type { SetupOf } from '@/games/frame/types';
 import { createI18n } from '@/i18n/createI18n';
 
 import type { Account } from './accounts';
+import { startGame } from './games';
 
 export type Translate = (key: string, options?: Record<string, unknown>) => string;
 
@@ -16,16 +17,12 @@ export async function startQuiz<Game extends 'waste' | 'leaf' | 'size'>(
   game: Game,
   t = translateToEnglish,
 ): Promise<SetupOf<Game>> {
-  const startResponse = page.waitForResponse(
-    (response) => response.url().endsWith('/games/runs') && response.request().method() === 'POST',
-  );
-  await page.getByRole('button', { name: t('games:play'), exact: true }).click();
-  const response = await startResponse;
-  expect(response.ok(), await response.text()).toBe(true);
-  const { setup } = await response.json();
-  expect(setup.game).toBe(game);
-  await waitForRound(page, setup.rounds[0], t);
-  return setup;
+  const { setup } = await startGame(page, t('games:play'));
+  if (setup.game === 'flight' || setup.game !== game) {
+    throw new Error(`Expected a run of ${game}, but the server started ${setup.game}`);
+  }
+  await waitForRound(page, setup.rounds[0]!, t);
+  return setup as SetupOf<Game>;
 }
 
 type QuizRound = Schemas['WasteRound' | 'LeafRound' | 'SizeRound'];
