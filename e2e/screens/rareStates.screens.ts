@@ -119,3 +119,10 @@ defineResponseScene<Schemas['Page_DecisionDetail_']>('moderation/decisions-empty
   transformBody: () => ({ items: [], nextCursor: null }),
   textKey: 'moderation:decisions.emptyTitle',
 });
+
+defineResponseScene<Schemas['TreeOfTheDay']>('votes/no-winner', {
+  path: '/community',
+  apiPath: '/tree-of-the-day',
+  transformBody: (vote) => ({ ...vote, winner: null }),
+  textKey: 'votes:noWinner.title',
+});

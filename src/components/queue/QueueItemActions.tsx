@@ -95,7 +95,7 @@ export function QueueItemActions({ item, onDiscarded }: QueueItemActionsProps) {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.xs },
   mainAction: { flexGrow: 1, flexShrink: 1 },
-  discardAction: { minWidth: 96 },
+  discardAction: { minWidth: 88, paddingHorizontal: spacing.sm },
 }));
