@@ -1,10 +1,9 @@
 """Everything that the server stores about one user."""
 
 from typing import Any
-from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import inspect, select
+from sqlalchemy import Select, bindparam, inspect, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from treeward.atlas.models import AtlasEntry
@@ -56,23 +55,27 @@ EXPORT_SECTIONS: dict[str, InstrumentedAttribute[Any]] = {
 OMITTED_COLUMN_NAMES = {"location", "quiz_setup"}
 
 
-def export_rows(
-    session: Session, user_column: InstrumentedAttribute[Any], user_id: UUID
-) -> list[dict[str, Any]]:
+def select_user_rows(user_column: InstrumentedAttribute[Any]) -> Select[*tuple[Any, ...]]:
+    mapped_columns = inspect(user_column.class_).columns
     columns = [
         column.label(to_camel(column.name))
-        for column in inspect(user_column.class_).columns
+        for column in mapped_columns
         if column.name not in OMITTED_COLUMN_NAMES
     ]
-    rows = session.execute(select(*columns).where(user_column == user_id)).mappings()
-    return [dict(row) for row in rows]
+    return select(*columns).where(mapped_columns[user_column.key] == bindparam("user_id"))
+
+
+SECTION_STATEMENTS = {name: select_user_rows(column) for name, column in EXPORT_SECTIONS.items()}
+PROFILE_STATEMENT = select_user_rows(User.id)
 
 
 def export_account(session: Session, user: User) -> dict[str, Any]:
+    parameters = {"user_id": user.id}
     sections = {
-        name: export_rows(session, column, user.id) for name, column in EXPORT_SECTIONS.items()
+        name: [row._asdict() for row in session.execute(statement, parameters)]
+        for name, statement in SECTION_STATEMENTS.items()
     }
     for media in sections["media"]:
         media["url"] = f"{get_settings().public_url}/media/{media['key']}"
-    (profile,) = export_rows(session, User.id, user.id)
+    profile = session.execute(PROFILE_STATEMENT, parameters).one()._asdict()
     return {"exportedAt": get_current_time(), "profile": profile, **sections}
