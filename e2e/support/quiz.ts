@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { Schemas } from '@/api/types';
 import type { SetupOf } from '@/games/frame/types';
