@@ -26,6 +26,8 @@ export default defineConfig({
   testDir: 'e2e',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  // Games run in real time, so a stalled machine can fail them. A retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   // A page waits for the server much of the time, so two workers also pay off on two cores.
   workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   reporter: 'list',
