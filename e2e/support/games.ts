@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import type { Schemas } from '@/api/types';
 
@@ -18,8 +18,7 @@ export async function waitForStartedRun(page: Page): Promise<Schemas['StartedRun
 export async function startGame(page: Page, buttonName = 'Play'): Promise<Schemas['StartedRun']> {
   const startedRun = waitForStartedRun(page);
   await page.getByRole('button', { name: buttonName, exact: true }).click();
-  // This polls every frame. An assertion polls up to 1 s apart, in which the bird hits the ground.
-  await page.waitForFunction(() => document.querySelector('[data-testid=game-running]'));
+  await expect(page.getByTestId('game-running')).toBeVisible();
   return startedRun;
 }
 

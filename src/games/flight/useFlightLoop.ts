@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import {
   type FrameInfo,
   type SharedValue,
@@ -73,10 +73,13 @@ export function useFlightLoop(route: FlightRoute, isRunning: boolean): FlightCon
   const frameCallback = useFrameCallback(handleFrame, false);
   useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
 
+  // A gesture receives a new callback only after the next paint, which would lose the first tap.
+  const acceptsFlaps = useSharedValue(isActive);
+  useLayoutEffect(() => acceptsFlaps.set(isActive), [acceptsFlaps, isActive]);
   const requestFlap = useCallback(() => {
     'worklet';
-    if (isActive) loop.set({ ...loop.get(), isFlapPending: true });
-  }, [isActive, loop]);
+    if (acceptsFlaps.get()) loop.set({ ...loop.get(), isFlapPending: true });
+  }, [acceptsFlaps, loop]);
 
   return { loop, status, requestFlap };
 }
