@@ -1,6 +1,7 @@
 """The API process: `uvicorn treeward.main:app`."""
 
 import asyncio
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -38,6 +39,8 @@ def strip_query_string(record: logging.LogRecord) -> bool:
 @asynccontextmanager
 async def manage_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, Any]]:
     load_recogniser()
+    # Otherwise each full garbage collection rescans every imported module and stalls all requests.
+    gc.freeze()
     event_hub = EventHub()
     relay_task = asyncio.create_task(event_hub.relay_events())
     yield {"event_hub": event_hub, "transaction_semaphore": asyncio.Semaphore(POOL_SIZE)}
